@@ -1,0 +1,108 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { opacity, size, spacing, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  testID?: string;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron,
+  isDestructive = false,
+  disabled = false,
+  children,
+  ...props
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const isChevronVisible = hasChevron ?? (onPress !== undefined && !trailing && !isDestructive);
+
+  const content = (
+    <View style={[styles.row, disabled && styles.disabled]}>
+      {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : tone} /> : leading}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {value ? (
+          <Text variant="callout" color="textSecondary" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {isChevronVisible && <Icon name="chevron-right" size={20} color={colors.muted} />}
+    </View>
+  );
+
+  if (!onPress) {
+    return <View {...props}>{content}</View>;
+  }
+  return (
+    <TouchableRipple
+      role="button"
+      {...props}
+      disabled={disabled}
+      onPress={onPress}
+      rippleColor={colors.pressed}
+      underlayColor={colors.pressed}
+    >
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  disabled: { opacity: opacity.disabled },
+  // A value that does not fit beside the title wraps below it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
+});

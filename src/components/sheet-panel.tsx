@@ -1,0 +1,136 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/constants/theme';
+import { createStyles } from '@/hooks/use-theme';
+
+export const SHEET_ANIMATION = { duration: 240 };
+
+const SHEET_MAX_WIDTH = 560;
+const SCRIM_OPACITY = 0.5;
+
+interface SheetPanelProps {
+  isOpen: boolean;
+  isDismissible: boolean;
+  label: string;
+  onRequestClose: () => void;
+  /** Called when the panel has left the screen, also after a downward drag. */
+  onClosed: () => void;
+  children: ReactNode;
+}
+
+// The library's own handle and background announce themselves as sliders.
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+/** The scrim, gestures and keyboard handling of a `Sheet`. It slides in when it mounts. */
+export function SheetPanel({
+  isOpen,
+  isDismissible,
+  label,
+  onRequestClose,
+  onClosed,
+  children,
+}: SheetPanelProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, SCRIM_OPACITY], 'clamp'),
+  }));
+
+  useEffect(() => {
+    if (!isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.forceClose();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onRequestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onRequestClose]);
+
+  return (
+    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onRequestClose} style={styles.scrim} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SHEET_ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enablePanDownToClose={isDismissible}
+        keyboardBlurBehavior="restore"
+        onClose={onClosed}
+        style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
+        topInset={insets.top + spacing.xl}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onRequestClose}
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.xl },
+              !isOpen && styles.closing,
+            ]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.indicatorOff,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '@/hooks/use-theme';
+import { translate } from '@/lang';
+
+interface SpinnerProps {
+  size?: number;
+  color?: string;
+  label?: string;
+}
+
+export function Spinner({ size = 20, color, label }: SpinnerProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      aria-label={label ?? translate('common.loading')}
+      size={size}
+      color={color ?? colors.primary}
+    />
+  );
+}
