@@ -1,0 +1,63 @@
+"""The application factory, used by the web process, the gateway, Celery and the `flask` command."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_migrate import Migrate
+
+from relaywatch.alarms.routes import blueprint as alarms_blueprint
+from relaywatch.auth.routes import account_blueprint, sign_in_blueprint
+from relaywatch.auth.sessions import login_manager
+from relaywatch.channels.routes import blueprint as channels_blueprint
+from relaywatch.commands.routes import blueprint as commands_blueprint
+from relaywatch.config import Settings, load_settings
+from relaywatch.database import db
+from relaywatch.devices.routes import blueprint as devices_blueprint
+from relaywatch.error_handlers import register_error_handlers
+from relaywatch.events.routes import blueprint as events_blueprint
+from relaywatch.health.routes import blueprint as health_blueprint
+from relaywatch.members.routes import blueprint as members_blueprint
+from relaywatch.net_config.routes import blueprint as net_config_blueprint
+from relaywatch.notifications.routes import blueprint as notifications_blueprint
+from relaywatch.openapi import process_spec
+from relaywatch.pairing.routes import blueprint as pairing_blueprint
+from relaywatch.routing import SerialConverter
+
+BLUEPRINTS = [
+    health_blueprint,
+    sign_in_blueprint,
+    account_blueprint,
+    notifications_blueprint,
+    devices_blueprint,
+    channels_blueprint,
+    commands_blueprint,
+    alarms_blueprint,
+    events_blueprint,
+    members_blueprint,
+    pairing_blueprint,
+    net_config_blueprint,
+]
+
+
+def create_app(settings: Settings | None = None) -> APIFlask:
+    settings = settings or load_settings()
+    # docs_path=None: the documentation page would load scripts from a CDN.
+    app = APIFlask(__name__, title="Relaywatch", version="1", docs_path=None)
+    app.config.update(
+        SETTINGS=settings,
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True, "connect_args": {"options": "-c timezone=UTC"}},
+        OPENAPI_VERSION="3.1.0",
+        AUTO_404_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+    )
+    db.init_app(app)
+    Migrate(app, db, directory=str(Path(__file__).parent / "migrations"))
+    login_manager.init_app(app)
+    register_error_handlers(app)
+    app.spec_processor(process_spec)
+    app.url_map.converters["serial"] = SerialConverter
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

@@ -1,0 +1,7 @@
+from datetime import datetime
+
+from relaywatch.schemas import ApiSchema
+
+
+class HealthSchema(ApiSchema):
+    server_time: datetime

@@ -1,0 +1,53 @@
+"""Role checks. Every read and write of a device goes through one of these."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from relaywatch.auth.models import User
+from relaywatch.database import db
+from relaywatch.devices.models import Device
+from relaywatch.errors import ForbiddenError, NotFoundError
+from relaywatch.members.models import Membership, Role
+from relaywatch.protocol import DeviceMode
+
+
+def get_effective_role(assigned_role: Role, mode: DeviceMode) -> Role:
+    return "viewer" if mode == "netPair" else assigned_role
+
+
+def lock_devices(*serials: str) -> None:
+    """Lock device rows until the commit. Call this before the role check of any write.
+
+    The row lock serialises a write with ingestion and with a concurrent role change. Every caller locks in serial
+    order, before any other row, so transactions cannot deadlock.
+    """
+    statement = select(Device.serial).where(Device.serial.in_(serials)).order_by(Device.serial)
+    db.session.execute(statement.with_for_update(key_share=True))
+
+
+def require_member(user: User, serial: str) -> Membership:
+    """Return the membership with its device. A non-member cannot tell whether the serial exists."""
+    membership = db.session.get(
+        Membership, (serial, user.id), options=[joinedload(Membership.device)], populate_existing=True
+    )
+    if membership is None:
+        raise NotFoundError("deviceNotFound", "Device not found")
+    return membership
+
+
+def require_owner(user: User, serial: str) -> Device:
+    membership = require_member(user, serial)
+    reject_viewer(membership.role)
+    if membership.role != "owner":
+        raise ForbiddenError("ownerOnly", "Only an owner can do this")
+    return membership.device
+
+
+def lock_owned_device(user: User, serial: str) -> Device:
+    lock_devices(serial)
+    return require_owner(user, serial)
+
+
+def reject_viewer(role: Role) -> None:
+    if role == "viewer":
+        raise ForbiddenError("monitoringOnly", "Monitoring only")
