@@ -16,6 +16,8 @@ from relaywatch.devices.routes import blueprint as devices_blueprint
 from relaywatch.error_handlers import register_error_handlers
 from relaywatch.events.routes import blueprint as events_blueprint
 from relaywatch.health.routes import blueprint as health_blueprint
+from relaywatch.logs import register_request_logging
+from relaywatch.mail import configure_mail
 from relaywatch.members.routes import blueprint as members_blueprint
 from relaywatch.net_config.routes import blueprint as net_config_blueprint
 from relaywatch.notifications.routes import blueprint as notifications_blueprint
@@ -55,6 +57,8 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     db.init_app(app)
     Migrate(app, db, directory=str(Path(__file__).parent / "migrations"))
     login_manager.init_app(app)
+    configure_mail(app, settings)
+    register_request_logging(app)
     register_error_handlers(app)
     app.spec_processor(process_spec)
     app.url_map.converters["serial"] = SerialConverter
