@@ -67,6 +67,12 @@ def upgrade() -> None:
         "ix_events_user_id", "events", ["user_id"], unique=False, postgresql_where=sa.text("user_id IS NOT NULL")
     )
     op.create_table(
+        "heartbeats",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_heartbeats")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -215,6 +221,7 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_table("devices")
     op.drop_table("users")
+    op.drop_table("heartbeats")
     op.drop_index("ix_events_user_id", table_name="events", postgresql_where=sa.text("user_id IS NOT NULL"))
     op.drop_index("ix_events_member_id", table_name="events", postgresql_where=sa.text("member_id IS NOT NULL"))
     op.drop_index("ix_events_history", table_name="events", postgresql_include=["value", "channel_index"])
