@@ -256,6 +256,19 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.alarmRuleUpdateList,
       }),
     }),
+    exportEvents: build.query<ExportEventsApiResponse, ExportEventsApiArg>({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.serial))}/events/export`,
+        params: {
+          type: queryArg["type"],
+          from: queryArg["from"],
+          to: queryArg.to,
+          channelKind: queryArg.channelKind,
+          channelIndex: queryArg.channelIndex,
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
     getCommand: build.query<GetCommandApiResponse, GetCommandApiArg>({
       query: (queryArg) => ({
         url: `/devices/${encodeURIComponent(String(queryArg.serial))}/commands/${encodeURIComponent(String(queryArg.cmdId))}`,
@@ -456,6 +469,18 @@ export type UpdateAlarmRulesApiArg = {
   serial: string;
   alarmRuleUpdateList: AlarmRuleUpdateListSchema;
 };
+export type ExportEventsApiResponse =
+  /** status 200 Successful response */ Blob;
+export type ExportEventsApiArg = {
+  serial: string;
+  type?:
+    ("command" | "input" | "output" | "alarm" | "config" | "connection") | null;
+  from?: string | null;
+  to?: string | null;
+  channelKind?: ("in" | "out") | null;
+  channelIndex?: number | null;
+  timeZone?: string;
+};
 export type GetCommandApiResponse =
   /** status 200 Successful response */ CommandSchema;
 export type GetCommandApiArg = {
@@ -516,7 +541,7 @@ export type EventSchema = {
     ("firstReport" | "offline" | "online" | "restarted" | "reportsLost") | null;
   severity: ("info" | "alarm") | null;
   sound: boolean | null;
-  /** The input's edge, or the last report before an outage. */
+  /** The channel's edge, or the last report before an outage. */
   startedAt: string | null;
   clearedAt: string | null;
   ackAt: string | null;
@@ -809,6 +834,8 @@ export const {
   useListAlarmRulesQuery,
   useLazyListAlarmRulesQuery,
   useUpdateAlarmRulesMutation,
+  useExportEventsQuery,
+  useLazyExportEventsQuery,
   useGetCommandQuery,
   useLazyGetCommandQuery,
   useUpdateMemberMutation,
