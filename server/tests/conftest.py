@@ -14,6 +14,8 @@ from relaywatch.config import Settings
 from relaywatch.database import db, get_database_time
 from tests import factories
 
+pytest_plugins = ["tests.stack_fixtures"]
+
 hypothesis_settings.register_profile(
     "deterministic", derandomize=True, deadline=None, database=None, suppress_health_check=list(HealthCheck)
 )

@@ -9,6 +9,7 @@ from pydantic import AwareDatetime, TypeAdapter
 from relaywatch.errors import InvalidInputError
 from relaywatch.events.models import Event
 
+Position = tuple[datetime, UUID]
 POSITION_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
@@ -16,7 +17,7 @@ def encode_cursor(event: Event) -> str:
     return urlsafe_b64encode(POSITION_ADAPTER.dump_json((event.at, event.id))).decode()
 
 
-def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+def decode_cursor(cursor: str) -> Position:
     try:
         return POSITION_ADAPTER.validate_json(urlsafe_b64decode(cursor))
     except ValueError:

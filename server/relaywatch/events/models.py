@@ -50,7 +50,8 @@ class Event(Model):
     # Set on exactly the events that the alarm list shows: fired rules and "Device offline".
     severity: Mapped[Severity | None]
     sound: Mapped[bool | None]
-    # When the condition began: the input's edge, or the last report before an outage, a restart or lost reports.
+    # For an alarm, the input's edge. For a command, the output's edge; NULL if the output did not change.
+    # For a connection event, the last report before the outage, the restart or the lost reports.
     started_at: Mapped[datetime | None]
     cleared_at: Mapped[datetime | None]
     # For an alarm, when a member acknowledged it. For a command, the time of the reading that confirmed it.
@@ -74,6 +75,7 @@ Index(
     CHANNEL_INDEX_OR_ZERO,
     Event.at,
     Event.id,
+    # An index-only scan needs the column behind the expression too.
     postgresql_include=["value", "channel_index"],
 )
 Index("ix_events_alarms", Event.device_id, Event.at, Event.id, postgresql_where=IS_LISTED_ALARM)

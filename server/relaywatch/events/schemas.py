@@ -31,7 +31,7 @@ class EventSchema(ApiSchema):
     connection_change: ConnectionChange | None
     severity: Severity | None
     sound: bool | None
-    started_at: datetime | None = Field(description="The input's edge, or the last report before an outage.")
+    started_at: datetime | None = Field(description="The channel's edge, or the last report before an outage.")
     cleared_at: datetime | None
     ack_at: datetime | None
     ack_by: UUID | None
