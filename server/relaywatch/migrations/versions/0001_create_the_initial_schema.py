@@ -10,6 +10,37 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.String(length=12, collation="C"), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("event_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("severity", sa.Text(), nullable=False),
+        sa.Column("sound", sa.Boolean(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("transport", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(op.f("ix_deliveries_device_id"), "deliveries", ["device_id"], unique=False)
+    op.create_index(
+        "ix_deliveries_due",
+        "deliveries",
+        ["transport", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_deliveries_notification_id"), "deliveries", ["notification_id"], unique=False)
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
@@ -138,8 +169,21 @@ def upgrade() -> None:
         sa.Column("debounce_sec", sa.SmallInteger(), nullable=False),
         sa.Column("severity", sa.Text(), nullable=False),
         sa.Column("sound", sa.Boolean(), nullable=False),
+        sa.Column("armed_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("held_value", sa.Boolean(), nullable=True),
+        sa.Column("edge_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edge_uptime_ms", sa.BigInteger(), nullable=True),
+        sa.Column("report_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("uncleared_event_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["device_id"], ["devices.serial"], name=op.f("fk_alarm_rules_device_id")),
         sa.PrimaryKeyConstraint("device_id", "input_index", name=op.f("pk_alarm_rules")),
+    )
+    op.create_index(
+        "ix_alarm_rules_report_due_at",
+        "alarm_rules",
+        ["report_due_at"],
+        unique=False,
+        postgresql_where=sa.text("report_due_at IS NOT NULL"),
     )
     op.create_table(
         "channels",
@@ -182,6 +226,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'pending'"),
     )
     op.create_table(
+        "flood_windows",
+        sa.Column("device_id", sa.String(length=12, collation="C"), nullable=False),
+        sa.Column("input_index", sa.SmallInteger(), nullable=False),
+        sa.Column("severity", sa.Text(), nullable=False),
+        sa.Column("firing_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suppressed_count", sa.Integer(), nullable=False),
+        sa.Column("summary_event_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.serial"], name=op.f("fk_flood_windows_device_id")),
+        sa.PrimaryKeyConstraint("device_id", "input_index", "severity", name=op.f("pk_flood_windows")),
+    )
+    op.create_index(
+        "ix_flood_windows_due",
+        "flood_windows",
+        ["notified_at"],
+        unique=False,
+        postgresql_where=sa.text("summary_event_id IS NOT NULL"),
+    )
+    op.create_table(
         "memberships",
         sa.Column("device_id", sa.String(length=12, collation="C"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -201,21 +264,56 @@ def upgrade() -> None:
         sa.Column("encrypted_password", sa.LargeBinary(), nullable=True),
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_accepted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["device_id"], ["devices.serial"], name=op.f("fk_net_configs_device_id")),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_net_configs")),
     )
+    op.create_table(
+        "push_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("sound_on", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_push_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_table(
+        "reminders",
+        sa.Column("device_id", sa.String(length=12, collation="C"), nullable=False),
+        sa.Column("input_index", sa.SmallInteger(), nullable=False),
+        sa.Column("first_alarm_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.serial"], name=op.f("fk_reminders_device_id")),
+        sa.PrimaryKeyConstraint("device_id", "input_index", name=op.f("pk_reminders")),
+    )
+    op.create_index(op.f("ix_reminders_due_at"), "reminders", ["due_at"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reminders_due_at"), table_name="reminders")
+    op.drop_table("reminders")
+    op.drop_table("push_tokens")
     op.drop_table("net_configs")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(
+        "ix_flood_windows_due", table_name="flood_windows", postgresql_where=sa.text("summary_event_id IS NOT NULL")
+    )
+    op.drop_table("flood_windows")
     op.drop_index("uq_commands_pending", table_name="commands", postgresql_where=sa.text("state = 'pending'"))
     op.drop_index(op.f("ix_commands_user_id"), table_name="commands")
     op.drop_index(op.f("ix_commands_serial"), table_name="commands")
     op.drop_index(op.f("ix_commands_sent_at"), table_name="commands")
     op.drop_table("commands")
     op.drop_table("channels")
+    op.drop_index(
+        "ix_alarm_rules_report_due_at", table_name="alarm_rules", postgresql_where=sa.text("report_due_at IS NOT NULL")
+    )
     op.drop_table("alarm_rules")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
@@ -233,3 +331,7 @@ def downgrade() -> None:
     )
     op.drop_index("ix_events_ack_by", table_name="events", postgresql_where=sa.text("ack_by IS NOT NULL"))
     op.drop_table("events")
+    op.drop_index(op.f("ix_deliveries_notification_id"), table_name="deliveries")
+    op.drop_index("ix_deliveries_due", table_name="deliveries", postgresql_where=sa.text("due_at IS NOT NULL"))
+    op.drop_index(op.f("ix_deliveries_device_id"), table_name="deliveries")
+    op.drop_table("deliveries")
