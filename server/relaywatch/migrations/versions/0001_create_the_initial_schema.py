@@ -104,6 +104,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_heartbeats")),
     )
     op.create_table(
+        "rate_limit_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_attempts")),
+    )
+    op.create_index(op.f("ix_rate_limit_attempts_expires_at"), "rate_limit_attempts", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_rate_limit_attempts_key"), "rate_limit_attempts", ["key"], unique=False)
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -319,6 +337,11 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_table("devices")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_rate_limit_attempts_key"), table_name="rate_limit_attempts")
+    op.drop_index(op.f("ix_rate_limit_attempts_expires_at"), table_name="rate_limit_attempts")
+    op.drop_table("rate_limit_attempts")
     op.drop_table("heartbeats")
     op.drop_index("ix_events_user_id", table_name="events", postgresql_where=sa.text("user_id IS NOT NULL"))
     op.drop_index("ix_events_member_id", table_name="events", postgresql_where=sa.text("member_id IS NOT NULL"))
