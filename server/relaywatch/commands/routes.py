@@ -1,6 +1,9 @@
 from uuid import UUID
 
+from relaywatch.auth.sessions import get_current_user
+from relaywatch.commands import service
 from relaywatch.commands.schemas import CommandRequestSchema, CommandSchema
+from relaywatch.database import db, get_database_time
 from relaywatch.routing import create_authenticated_blueprint
 
 blueprint = create_authenticated_blueprint("commands")
@@ -10,10 +13,12 @@ blueprint = create_authenticated_blueprint("commands")
 @blueprint.input(CommandRequestSchema)
 @blueprint.output(CommandSchema)
 def create_command(serial: str, json_data: CommandRequestSchema) -> CommandSchema:
-    raise NotImplementedError
+    command = service.create_command(get_current_user(), serial, json_data, get_database_time())
+    db.session.commit()
+    return CommandSchema.model_validate(command)
 
 
 @blueprint.get("/devices/<serial:serial>/commands/<uuid:cmd_id>")
 @blueprint.output(CommandSchema)
 def get_command(serial: str, cmd_id: UUID) -> CommandSchema:
-    raise NotImplementedError
+    return CommandSchema.model_validate(service.require_command(get_current_user(), serial, cmd_id))

@@ -29,3 +29,13 @@ class CommandSchema(ApiSchema):
     sent_at: datetime
     ack_at: datetime | None
     error_code: str | None
+
+
+class CommandDeliverySchema(ApiSchema):
+    """What a gateway needs to send a command, so that it does not have to query for it."""
+
+    cmd_id: UUID
+    output_index: int
+    value: bool
+    sent_at: datetime
+    expires_at: datetime
