@@ -1,0 +1,125 @@
+"""Answers `hello` frames in batches, so that thousands of devices can reconnect at once on one database connection."""
+
+import hmac
+import logging
+from dataclasses import dataclass, field
+from datetime import datetime
+
+import gevent
+from flask import Flask
+from gevent.event import Event
+from gevent.queue import Queue
+from sqlalchemy import select
+
+from relaywatch.database import db
+from relaywatch.devices.models import Device
+from relaywatch.gateway.clocks import DatabaseClock
+from relaywatch.gateway.connections import REPLACED, UNAUTHORIZED, UNAVAILABLE, Connection, ConnectionsBySerial
+from relaywatch.gateway.dispatcher import Dispatcher
+from relaywatch.gateway.transactions import open_transaction
+from relaywatch.hashing import hash_token
+from relaywatch.members.access import lock_devices
+from relaywatch.net_config.service import accept_net_config
+from relaywatch.protocol import HelloFrame, WelcomeFrame
+from relaywatch.realtime.publisher import publish_device_updated, publish_to_gateways
+
+logger = logging.getLogger(__name__)
+
+MAX_BATCH_SIZE = 250
+# Less than the 15 s for which a device waits for `welcome`.
+AUTHENTICATION_TIMEOUT_SEC = 14
+
+
+@dataclass(slots=True)
+class Handshake:
+    connection: Connection
+    hello: HelloFrame
+    is_answered: Event = field(default_factory=Event)
+
+
+class Authenticator:
+    def __init__(
+        self, app: Flask, connections: ConnectionsBySerial, clock: DatabaseClock, dispatcher: Dispatcher
+    ) -> None:
+        self._app = app
+        self._connections = connections
+        self._clock = clock
+        self._dispatcher = dispatcher
+        self._handshakes: Queue[Handshake] = Queue(MAX_BATCH_SIZE)
+
+    def authenticate_connection(self, connection: Connection, hello: HelloFrame) -> None:
+        """Wait until the connection has been welcomed and registered, or has been refused and shut down."""
+        handshake = Handshake(connection, hello)
+        with gevent.Timeout(AUTHENTICATION_TIMEOUT_SEC, False):
+            self._handshakes.put(handshake)
+            handshake.is_answered.wait()
+        if not handshake.is_answered.is_set():
+            connection.abort(UNAVAILABLE)
+
+    def run(self) -> None:
+        while True:
+            self._handshakes.peek()
+            handshakes = [self._handshakes.get() for _ in range(self._handshakes.qsize())]
+            try:
+                self._answer_handshakes([handshake for handshake in handshakes if handshake.connection.socket.is_open])
+            except Exception:
+                logger.exception("Authenticating %d devices failed", len(handshakes))
+                for handshake in handshakes:
+                    handshake.connection.abort(UNAVAILABLE)
+            for handshake in handshakes:
+                handshake.is_answered.set()
+
+    def _answer_handshakes(self, handshakes: list[Handshake]) -> None:
+        with open_transaction(self._app):
+            authentic_handshakes = reject_wrong_secrets(handshakes)
+            store_handshakes(authentic_handshakes, self._clock.get_time())
+        for handshake in authentic_handshakes:
+            self._welcome_connection(handshake.connection)
+        self._dispatcher.send_due_frames([handshake.hello.serial for handshake in authentic_handshakes])
+
+    def _welcome_connection(self, connection: Connection) -> None:
+        connection.socket.send_frame(WelcomeFrame(net_config_id=connection.net_config_id))
+        if connection.socket.is_open:
+            if previous_connection := self._connections.get(connection.serial):
+                previous_connection.abort(REPLACED)
+            self._connections[connection.serial] = connection
+            logger.info("serial=%s connected", connection.serial)
+
+
+def reject_wrong_secrets(handshakes: list[Handshake]) -> list[Handshake]:
+    """Return the other handshakes. No row is locked yet, so a wrong secret cannot delay the real device."""
+    serials = [handshake.hello.serial for handshake in handshakes]
+    statement = select(Device.serial, Device.secret_hash).where(Device.serial.in_(serials))
+    secret_hashes = {row.serial: row.secret_hash for row in db.session.execute(statement)}
+    authentic_handshakes = []
+    for handshake in handshakes:
+        if hmac.compare_digest(hash_token(handshake.hello.secret), secret_hashes.get(handshake.hello.serial, "")):
+            authentic_handshakes.append(handshake)
+        else:
+            handshake.connection.abort(UNAUTHORIZED)
+    return authentic_handshakes
+
+
+def store_handshakes(handshakes: list[Handshake], now: datetime) -> None:
+    serials = [handshake.hello.serial for handshake in handshakes]
+    lock_devices(*serials)
+    devices = {device.serial: device for device in db.session.scalars(select(Device).where(Device.serial.in_(serials)))}
+    for handshake in handshakes:
+        connection, hello = handshake.connection, handshake.hello
+        replace_connection(devices[hello.serial], connection)
+        update_device_details(devices[hello.serial], hello)
+        if hello.net_config_id and accept_net_config(hello.serial, hello.net_config_id, now):
+            connection.net_config_id = hello.net_config_id
+
+
+def replace_connection(device: Device, connection: Connection) -> None:
+    if device.connection_id is not None:
+        publish_to_gateways(device.serial, "connected", {"replacedConnectionId": device.connection_id})
+    device.connection_id = connection.id
+
+
+def update_device_details(device: Device, hello: HelloFrame) -> None:
+    details = (hello.firmware, hello.net_type, hello.supports_wireless_setup, hello.supports_wired_pair)
+    if details != (device.firmware, device.net_type, device.supports_wireless_setup, device.supports_wired_pair):
+        device.firmware, device.net_type, device.supports_wireless_setup, device.supports_wired_pair = details
+        publish_device_updated(device.serial)

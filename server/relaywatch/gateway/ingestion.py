@@ -1,0 +1,176 @@
+"""Turns the uploads of one batch into device state, events, command results and alarms, in one transaction."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Literal
+
+from uuid_utils.compat import uuid7
+
+from relaywatch.alarms.evaluation import evaluate_readings
+from relaywatch.alarms.offline import mark_online_devices
+from relaywatch.channels.models import ChannelKind
+from relaywatch.commands.models import Command
+from relaywatch.commands.results import Acknowledgement, acknowledge_command, load_unanswered_commands
+from relaywatch.devices.models import is_online
+from relaywatch.devices.schemas import DeviceStateSchema
+from relaywatch.events.models import ConnectionChange
+from relaywatch.events.service import log_event
+from relaywatch.gateway.schemas import PartnerStateSchema
+from relaywatch.gateway.statements import (
+    ChannelChange,
+    DeviceRow,
+    insert_change_events,
+    lock_device_rows,
+    update_device_rows,
+)
+from relaywatch.gateway.uploads import Upload, UploadResult
+from relaywatch.net_config.service import confirm_net_config
+from relaywatch.protocol import ReportFrame, get_channel_value, set_channel_value
+from relaywatch.realtime.publisher import publish_device_updated, publish_event, publish_to_gateways, publish_to_members
+
+# An older reading is history, and drives no output of the partner.
+PARTNER_STATE_LIFETIME = timedelta(seconds=5)
+
+EVENT_TYPES: dict[ChannelKind, Literal["input", "output"]] = {"in": "input", "out": "output"}
+GAP_TEXTS: dict[ConnectionChange, str] = {
+    "firstReport": "Device connected",
+    "restarted": "Device restarted",
+    "reportsLost": "Some reports were lost",
+}
+
+
+@dataclass(slots=True)
+class InputReading:
+    at: datetime
+    uptime_ms: int
+    inputs: int
+    follows_gap: bool
+
+
+def ingest_uploads(uploads: Sequence[Upload], now: datetime) -> list[UploadResult]:
+    """Return the result of each upload. The caller commits, and only then acknowledges those that are stored."""
+    batch = IngestionBatch(uploads, now)
+    results = [batch.apply_upload(upload) for upload in uploads]
+    batch.store_changes()
+    return results
+
+
+class IngestionBatch:
+    """Applies reports to the locked rows in memory, and collects what `store_changes` then writes."""
+
+    def __init__(self, uploads: Sequence[Upload], now: datetime) -> None:
+        self._now = now
+        self._devices = lock_device_rows([upload.serial for upload in uploads])
+        self._commands = load_unanswered_commands(
+            [report.cmd_id for upload in uploads for report, _ in upload.reports if report.cmd_id]
+        )
+        self._changes: list[ChannelChange] = []
+        self._readings: dict[str, list[InputReading]] = {}
+        self._acknowledgements: list[Acknowledgement] = []
+
+    def apply_upload(self, upload: Upload) -> UploadResult:
+        device = self._devices.get(upload.serial)
+        if device is None:
+            return "locked"
+        if device.connection_id != upload.connection_id:
+            return "replaced"
+        if upload.config_version == device.config_version != device.confirmed_config_version:
+            device.confirmed_config_version = device.config_version
+            publish_device_updated(device.serial)
+        if upload.net_config_id and upload.reports:
+            confirm_net_config(device.serial, upload.net_config_id, self._now)
+        for report, read_at in upload.reports:
+            if report.seq > device.last_seq or upload.boot_id != device.boot_id:
+                self._apply_report(device, upload.boot_id, report, read_at)
+        return "stored"
+
+    def _apply_report(self, device: DeviceRow, boot_id: str, report: ReportFrame, read_at: datetime) -> None:
+        # A better estimate of the device's clock moves times back, and must not reorder its history.
+        at = max(read_at, device.last_seen_at or read_at)
+        if device.is_claimed:
+            self._record_history(device, find_gap(device, boot_id, report.seq), report, at)
+        if device.net_partner_serial and self._now - at < PARTNER_STATE_LIFETIME:
+            state = PartnerStateSchema(
+                serial=device.serial, inputs=report.inputs, expires_at=at + PARTNER_STATE_LIFETIME
+            )
+            publish_to_gateways(device.net_partner_serial, "partnerState", state)
+        device.boot_id, device.last_seq = boot_id, report.seq
+        device.inputs, device.outputs, device.last_seen_at = report.inputs, report.outputs, at
+        device.state_version += 1
+
+    def _record_history(
+        self, device: DeviceRow, gap: ConnectionChange | None, report: ReportFrame, at: datetime
+    ) -> None:
+        if gap:
+            log_event(
+                device.serial, "connection", GAP_TEXTS[gap], at, connection_change=gap, started_at=device.last_seen_at
+            )
+        if gap == "firstReport":
+            device.inputs, device.outputs = report.inputs, report.outputs
+        if report.cmd_id and (command := self._commands.pop((device.serial, report.cmd_id), None)):
+            self._record_acknowledgement(device, command, report, at)
+        if report.inputs != device.inputs:
+            self._changes.extend(list_changes(device.serial, "in", device.inputs, report.inputs, at))
+        if report.outputs != device.outputs:
+            self._changes.extend(list_changes(device.serial, "out", device.outputs, report.outputs, at))
+        reading = InputReading(at, report.uptime_ms, report.inputs, follows_gap=gap is not None)
+        self._readings.setdefault(device.serial, []).append(reading)
+
+    def _record_acknowledgement(self, device: DeviceRow, command: Command, report: ReportFrame, at: datetime) -> None:
+        acknowledgement = Acknowledgement(command, report, at, previous_outputs=device.outputs)
+        self._acknowledgements.append(acknowledgement)
+        if acknowledgement.error_code is None:
+            # The command's own event records this change, so it gets no output event.
+            device.outputs = set_channel_value(device.outputs, command.output_index, command.value)
+
+    def store_changes(self) -> None:
+        update_device_rows(list(self._devices.values()))
+        insert_change_events(self._changes)
+        # `state` precedes `command.update`, so a switch that stops being pending already has its new value.
+        for serial in self._readings:
+            publish_to_members(serial, "state", build_state(self._devices[serial], self._now))
+        for acknowledgement in self._acknowledgements:
+            acknowledge_command(acknowledgement, self._now)
+        for change in self._changes:
+            publish_event(change["serial"], change["id"])
+        if returned_serials := [serial for serial in self._readings if self._devices[serial].is_marked_offline]:
+            mark_online_devices(returned_serials, self._now)
+        if self._readings:
+            evaluate_readings(self._readings, self._now)
+
+
+def find_gap(device: DeviceRow, boot_id: str, seq: int) -> ConnectionChange | None:
+    """Return why a report does not directly follow the stored one, or None if it does."""
+    if device.last_seen_at is None:
+        return "firstReport"
+    if boot_id != device.boot_id:
+        return "restarted"
+    return "reportsLost" if seq > device.last_seq + 1 else None
+
+
+def list_changes(serial: str, kind: ChannelKind, old_mask: int, new_mask: int, at: datetime) -> Iterator[ChannelChange]:
+    changed_mask = old_mask ^ new_mask
+    for index in range(1, changed_mask.bit_length() + 1):
+        if get_channel_value(changed_mask, index):
+            value = get_channel_value(new_mask, index)
+            yield {
+                "id": uuid7(),
+                "serial": serial,
+                "type": EVENT_TYPES[kind],
+                "kind": kind,
+                "index": index,
+                "value": value,
+                "at": at,
+            }
+
+
+def build_state(device: DeviceRow, now: datetime) -> DeviceStateSchema:
+    return DeviceStateSchema(
+        serial=device.serial,
+        inputs=device.inputs,
+        outputs=device.outputs,
+        last_seen_at=device.last_seen_at,
+        online=is_online(device.last_seen_at, now),
+        state_version=device.state_version,
+    )

@@ -1,0 +1,42 @@
+"""The listening socket and its TLS settings."""
+
+import ipaddress
+import resource
+import socket
+import ssl
+
+from relaywatch.config import Settings
+
+LISTEN_BACKLOG = 4096
+MAX_OPEN_FILES = 60_000
+
+
+def raise_open_file_limit() -> None:
+    """Each device needs a file descriptor, and the usual soft limit is 1,024."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, min(hard_limit, MAX_OPEN_FILES)), hard_limit))
+
+
+def create_tls_context(settings: Settings) -> ssl.SSLContext | None:
+    if settings.gateway_tls_cert is None and settings.gateway_tls_key is None:
+        return None
+    if settings.gateway_tls_cert is None or settings.gateway_tls_key is None:
+        raise SystemExit("GATEWAY_TLS_CERT and GATEWAY_TLS_KEY must be set together")
+    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    try:
+        tls_context.load_cert_chain(settings.gateway_tls_cert, settings.gateway_tls_key)
+    except OSError as error:
+        raise SystemExit(f"GATEWAY_TLS_CERT and GATEWAY_TLS_KEY cannot be loaded: {error}") from None
+    return tls_context
+
+
+def create_listening_socket(settings: Settings) -> socket.socket:
+    """With SO_REUSEPORT, the kernel spreads devices over all gateways that listen on the port."""
+    host, port = settings.gateway_host, settings.gateway_port
+    try:
+        family, _, _, _, address = socket.getaddrinfo(host, port, type=socket.SOCK_STREAM)[0]
+        if settings.gateway_tls_cert is None and not ipaddress.ip_address(address[0]).is_loopback:
+            raise SystemExit(f"GATEWAY_TLS_CERT and GATEWAY_TLS_KEY are required: GATEWAY_HOST {host} is not loopback")
+        return socket.create_server(address, family=family, backlog=LISTEN_BACKLOG, reuse_port=True)
+    except OSError as error:
+        raise SystemExit(f"Cannot listen on GATEWAY_HOST {host}, GATEWAY_PORT {port}: {error}") from None

@@ -1,0 +1,90 @@
+"""Starts the gateway's greenlets, and stops them on SIGTERM or SIGINT."""
+
+import gc
+import logging
+import signal
+
+import gevent
+from flask import Flask
+from gevent.event import Event
+from gevent.server import StreamServer
+from sqlalchemy.exc import OperationalError
+
+from relaywatch.app import create_app
+from relaywatch.config import load_settings
+from relaywatch.database import db
+from relaywatch.gateway.authentication import Authenticator
+from relaywatch.gateway.clocks import DatabaseClock
+from relaywatch.gateway.connections import ConnectionsBySerial
+from relaywatch.gateway.deadlines import run_deadline_loop
+from relaywatch.gateway.dispatcher import Dispatcher
+from relaywatch.gateway.listening import create_listening_socket, create_tls_context, raise_open_file_limit
+from relaywatch.gateway.server import SocketHandler
+from relaywatch.gateway.writer import Writer
+from relaywatch.logs import configure_logging
+from relaywatch.realtime.listener import listen_forever
+from relaywatch.realtime.publisher import GATEWAY_CHANNEL
+
+logger = logging.getLogger(__name__)
+
+DRAIN_TIMEOUT_SEC = 10
+
+
+def run_gateway() -> None:
+    configure_logging()
+    settings = load_settings()
+    tls_context = create_tls_context(settings)
+    stop_requested = Event()
+    for signal_number in (signal.SIGTERM, signal.SIGINT):
+        gevent.signal_handler(signal_number, stop_requested.set)
+    app = create_app(settings)
+    raise_open_file_limit()
+    tune_garbage_collector()
+    listening_socket = create_listening_socket(settings)
+
+    clock = DatabaseClock()
+    while not try_synchronize_clock(app, clock):
+        if stop_requested.wait(timeout=1):
+            return
+
+    connections: ConnectionsBySerial = {}
+    dispatcher = Dispatcher(app, connections, clock)
+    authenticator = Authenticator(app, connections, clock, dispatcher)
+    writer = Writer(app, clock)
+    handler = SocketHandler(connections, clock, authenticator, writer, tls_context)
+    server = StreamServer(listening_socket, handler.handle_socket)
+
+    writer_greenlet = gevent.spawn(writer.run)
+    gevent.spawn(authenticator.run)
+    gevent.spawn(run_listener, app, dispatcher)
+    gevent.spawn(run_deadline_loop, app, clock)
+    server.start()
+    logger.info("Listening on %s:%d, TLS %s", settings.gateway_host, server.server_port, "on" if tls_context else "off")
+
+    stop_requested.wait()
+    logger.info("Stopping: storing the queued reports")
+    server.close()
+    writer.start_draining()
+    writer_greenlet.join(DRAIN_TIMEOUT_SEC)
+
+
+def tune_garbage_collector() -> None:
+    # With the default thresholds, each large batch would start collections that visit every connection's objects.
+    gc.freeze()
+    gc.set_threshold(50_000, 20, 20)
+
+
+def try_synchronize_clock(app: Flask, clock: DatabaseClock) -> bool:
+    try:
+        with app.app_context():
+            clock.synchronize()
+    except OperationalError as error:
+        logger.warning("Waiting for PostgreSQL: %s", error.orig)
+        return False
+    return True
+
+
+def run_listener(app: Flask, dispatcher: Dispatcher) -> None:
+    with app.app_context():
+        database_url = db.engine.url
+    listen_forever(database_url, GATEWAY_CHANNEL, dispatcher.dispatch_messages, dispatcher.recover_from_listening_gap)

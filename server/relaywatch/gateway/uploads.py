@@ -1,0 +1,26 @@
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from relaywatch.protocol import ReportFrame
+
+# A report and the time of its reading on PostgreSQL's clock.
+TimedReport = tuple[ReportFrame, datetime]
+
+# "locked": another transaction holds the device's row; try again. "replaced": the device has a newer connection.
+UploadResult = Literal["stored", "locked", "replaced"]
+
+
+@dataclass(slots=True)
+class Upload:
+    """What one connection has sent since the previous batch."""
+
+    serial: str
+    connection_id: UUID
+    boot_id: str
+    reports: list[TimedReport] = field(default_factory=list)
+    # The version in the newest `configAck`.
+    config_version: int | None = None
+    # The network change that these reports confirm.
+    net_config_id: UUID | None = None
