@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from pydantic import Field, RootModel, StrictBool
+from pydantic import Field, RootModel, StrictBool, field_validator
+from pydantic_core import PydanticCustomError
 
 from relaywatch.events.schemas import PageQuerySchema
 from relaywatch.protocol import CHANNEL_COUNT, AlarmTrigger, Severity
@@ -17,6 +18,13 @@ class AlarmRuleUpdateSchema(ApiSchema):
 
 class AlarmRuleUpdateListSchema(RootModel[list[AlarmRuleUpdateSchema]]):
     root: list[AlarmRuleUpdateSchema] = Field(max_length=CHANNEL_COUNT)
+
+    @field_validator("root")
+    @classmethod
+    def reject_repeated_input(cls, rules: list[AlarmRuleUpdateSchema]) -> list[AlarmRuleUpdateSchema]:
+        if len({rule.input_index for rule in rules}) < len(rules):
+            raise PydanticCustomError("repeated_input", "An input can have only one rule")
+        return rules
 
 
 class AlarmRuleSchema(AlarmRuleUpdateSchema):

@@ -1,14 +1,14 @@
-from typing import Literal
 from uuid import UUID
 
 from pydantic import Field, StrictBool
 
+from relaywatch.notifications.models import DeliveryState, Platform, Transport
 from relaywatch.schemas import ApiSchema
 
 
 class PushTokenSchema(ApiSchema):
     token: str = Field(pattern=r"^[!-~]+$", max_length=1024)
-    platform: Literal["ios", "android"]
+    platform: Platform
     sound_on: StrictBool
 
 
@@ -19,5 +19,5 @@ class PushStatusSchema(ApiSchema):
 
 class DeliverySchema(ApiSchema):
     delivery_id: UUID
-    transport: Literal["push", "email"]
-    state: Literal["pending", "sent", "failed"]
+    transport: Transport
+    state: DeliveryState

@@ -1,0 +1,110 @@
+"""Runs the evaluator on the stored rules. The gateway calls this for every batch of reports."""
+
+from collections.abc import Mapping, Sequence
+from datetime import datetime, timedelta
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import select, text, update
+
+from relaywatch.alarms.evaluator import Reading, Rule, RuleState, Transition, evaluate_reading, get_debounce_end
+from relaywatch.alarms.models import AlarmRule
+from relaywatch.alarms.service import apply_transitions
+from relaywatch.database import db
+from relaywatch.devices.models import OFFLINE_TIMEOUT, Device
+from relaywatch.realtime.publisher import publish_to_gateways
+
+REPORT_REQUEST_INTERVAL = timedelta(seconds=1)
+
+# Both statements take one JSON parameter, which is several times faster to encode than an array for each column.
+# This one omits a rule that has no running debounce and whose input has `held_value` in every reading.
+SELECT_AFFECTED_RULES = text("""
+    SELECT device_id, input_index, trigger, debounce_sec, armed_at, held_value, edge_at, edge_uptime_ms
+    FROM json_to_recordset(:masks) AS masks(serial text, on_mask integer, off_mask integer)
+    JOIN alarm_rules ON device_id = serial
+    WHERE trigger <> 'none' AND (
+        held_value IS NULL
+        OR edge_at IS NOT NULL
+        OR (CASE WHEN held_value THEN off_mask ELSE on_mask END) & (1 << (input_index - 1)) <> 0
+    )
+""")
+UPDATE_RULE_STATES = text("""
+    UPDATE alarm_rules
+    SET held_value = states.held_value, edge_at = states.edge_at, edge_uptime_ms = states.edge_uptime_ms,
+        report_due_at = states.report_due_at
+    FROM json_to_recordset(:states) AS states(
+        serial text, input_index smallint,
+        held_value boolean, edge_at timestamptz, edge_uptime_ms bigint, report_due_at timestamptz
+    )
+    WHERE device_id = serial AND alarm_rules.input_index = states.input_index
+""")
+
+
+def evaluate_readings(readings_by_serial: Mapping[str, Sequence[Reading]], now: datetime) -> None:
+    """Raise and clear alarms. The caller holds the device rows' locks and passes each device's readings in order."""
+    changed_states: list[dict[str, Any]] = []
+    transitions_by_rule: dict[tuple[str, int], list[Transition]] = {}
+    for serial, rule, stored_state in load_affected_rules(readings_by_serial):
+        state = stored_state
+        for reading in readings_by_serial[serial]:
+            state, transitions = evaluate_reading(rule, state, reading)
+            if transitions:
+                transitions_by_rule.setdefault((serial, rule.input_index), []).extend(transitions)
+        if state != stored_state:
+            changed_states.append(build_state_row(serial, rule, state))
+    if changed_states:
+        db.session.execute(UPDATE_RULE_STATES, {"states": to_json(changed_states).decode()})
+    if transitions_by_rule:
+        apply_transitions(transitions_by_rule, now)
+
+
+def load_affected_rules(readings_by_serial: Mapping[str, Sequence[Reading]]) -> list[tuple[str, Rule, RuleState]]:
+    masks = [build_mask_row(serial, readings) for serial, readings in readings_by_serial.items()]
+    rows = db.session.execute(SELECT_AFFECTED_RULES, {"masks": to_json(masks).decode()}).all()
+    return [
+        (serial, Rule(input_index, trigger, debounce_sec, armed_at), RuleState(held_value, edge_at, edge_uptime_ms))
+        for serial, input_index, trigger, debounce_sec, armed_at, held_value, edge_at, edge_uptime_ms in rows
+    ]
+
+
+def build_mask_row(serial: str, readings: Sequence[Reading]) -> dict[str, Any]:
+    """Return the inputs that are ON in any of the readings, and those that are OFF in any."""
+    on_mask = off_mask = 0
+    for reading in readings:
+        on_mask |= reading.inputs
+        off_mask |= ~reading.inputs
+    return {"serial": serial, "on_mask": on_mask, "off_mask": off_mask}
+
+
+def build_state_row(serial: str, rule: Rule, state: RuleState) -> dict[str, Any]:
+    return {
+        "serial": serial,
+        "input_index": rule.input_index,
+        "held_value": state.held_value,
+        "edge_at": state.edge_at,
+        "edge_uptime_ms": state.edge_uptime_ms,
+        "report_due_at": get_debounce_end(rule, state),
+    }
+
+
+def request_debounce_reports(now: datetime) -> None:
+    """Ask for a report wherever a debounce has ended: only a report proves that the state held.
+
+    The request repeats until a report ends the debounce. An offline device is not asked, as it reports on its return.
+    """
+    is_due = AlarmRule.report_due_at <= now
+    serials = db.session.scalars(
+        select(Device.serial)
+        .where(Device.serial.in_(select(AlarmRule.device_id).where(is_due)))
+        .where(Device.last_seen_at > now - OFFLINE_TIMEOUT)
+        .with_for_update(key_share=True, skip_locked=True)
+    ).all()
+    if not serials:
+        return
+    db.session.execute(
+        update(AlarmRule)
+        .where(AlarmRule.device_id.in_(serials), is_due)
+        .values(report_due_at=now + REPORT_REQUEST_INTERVAL)
+    )
+    for serial in serials:
+        publish_to_gateways(serial, "reportRequest")

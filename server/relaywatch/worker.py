@@ -1,0 +1,112 @@
+"""The Celery application, for the `worker` and `beat` processes. `--pool gevent` patches before this is imported."""
+
+import logging
+from typing import Any
+
+import gevent
+from celery import Celery, Task, signals
+from celery.schedules import crontab
+from sqlalchemy import func, make_url, select, text
+
+from relaywatch.app import create_app
+from relaywatch.config import load_settings
+from relaywatch.database import CONNECTION_OPTIONS, db
+from relaywatch.events.tasks import enforce_retention
+from relaywatch.logs import configure_logging
+from relaywatch.notifications.dispatcher import DISPATCHERS, Dispatcher, wait_for_attempts
+from relaywatch.notifications.outbox import WORKER_CHANNEL
+from relaywatch.notifications.tasks import purge_outbox, sweep_outbox
+from relaywatch.realtime.listener import listen_forever
+
+SWEEP_INTERVAL_SEC = 2
+
+settings = load_settings()
+flask_app = create_app(settings)
+uses_database_broker = settings.celery_broker_url is None
+
+
+class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its type stubs.
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        with flask_app.app_context():
+            return self.run(*args, **kwargs)
+
+
+app = Celery(
+    "relaywatch", broker=settings.celery_broker_url or f"sqla+{settings.database_url}", task_cls=AppContextTask
+)
+app.set_default()
+
+
+@app.task
+def purge_broker() -> None:
+    """The database broker keeps each message after it has been consumed."""
+    if uses_database_broker:
+        db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+        db.session.commit()
+
+
+app.conf.update(
+    task_ignore_result=True,
+    broker_connection_max_retries=None,
+    broker_transport_options={"connect_args": CONNECTION_OPTIONS} if uses_database_broker else {},
+    # The default scheduler writes a state file, which this schedule does not need.
+    beat_scheduler="celery.beat:Scheduler",
+    beat_schedule={
+        task.name: {"task": task.name, "schedule": schedule}
+        for task, schedule in [
+            (sweep_outbox, SWEEP_INTERVAL_SEC),
+            (enforce_retention, crontab(minute="10")),
+            (purge_outbox, crontab(minute="30")),
+            (purge_broker, crontab(minute="40")),
+        ]
+    },
+)
+
+
+def run_dispatcher(dispatcher: Dispatcher) -> None:
+    with flask_app.app_context():
+        dispatcher.start_due_attempts()
+
+
+def wake_dispatchers() -> None:
+    for dispatcher in DISPATCHERS:
+        gevent.spawn(run_dispatcher, dispatcher)
+
+
+def listen_for_deliveries() -> None:
+    """Send new deliveries when they commit, without waiting for the broker or the next sweep."""
+    listen_forever(make_url(settings.database_url), WORKER_CHANNEL, lambda _: wake_dispatchers(), wake_dispatchers)
+
+
+listener = gevent.Greenlet(listen_for_deliveries)
+
+
+@signals.setup_logging.connect
+def configure_celery_logging(**_: Any) -> None:
+    configure_logging()
+    # These log each sweep at INFO.
+    for name in ("celery.worker.strategy", "celery.app.trace"):
+        logging.getLogger(name).setLevel(logging.WARNING)
+    logging.getLogger("celery.beat").addFilter(lambda record: "Sending due task" not in record.getMessage())
+
+
+@signals.worker_init.connect
+@signals.beat_init.connect
+def declare_queue(**_: Any) -> None:
+    """The database broker creates its tables on first use, which fails if two processes do so at once."""
+    if not uses_database_broker:
+        return
+    with flask_app.app_context(), app.connection_for_write() as connection:
+        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("celery broker"))))
+        connection.SimpleQueue(app.conf.task_default_queue).close()
+
+
+@signals.worker_init.connect
+def start_listener(**_: Any) -> None:
+    listener.start()
+
+
+@signals.worker_shutdown.connect
+def drain_dispatchers(**_: Any) -> None:
+    listener.kill()
+    wait_for_attempts()
