@@ -24,3 +24,7 @@ class NetConfig(Model):
     encrypted_password: Mapped[bytes | None]
     state: Mapped[NetConfigState] = mapped_column(default="pending")
     requested_at: Mapped[datetime]
+    # Whether a gateway has taken the `netConfig` frame.
+    is_sent: Mapped[bool] = mapped_column(default=False)
+    # Whether a `welcome` has echoed the id, which tells the device to keep the new settings.
+    is_accepted: Mapped[bool] = mapped_column(default=False)

@@ -1,3 +1,7 @@
+from relaywatch.auth.sessions import get_current_user
+from relaywatch.database import db, get_database_time
+from relaywatch.members.access import lock_owned_device, require_owner
+from relaywatch.net_config import service
 from relaywatch.net_config.schemas import NetConfigRequestSchema, NetConfigSchema
 from relaywatch.routing import create_authenticated_blueprint
 
@@ -8,10 +12,14 @@ blueprint = create_authenticated_blueprint("net_config")
 @blueprint.input(NetConfigRequestSchema)
 @blueprint.output(NetConfigSchema)
 def request_net_config(serial: str, json_data: NetConfigRequestSchema) -> NetConfigSchema:
-    raise NotImplementedError
+    device = lock_owned_device(get_current_user(), serial)
+    net_config = service.request_net_config(device, get_current_user(), json_data, get_database_time())
+    db.session.commit()
+    return NetConfigSchema.model_validate(net_config)
 
 
 @blueprint.get("/devices/<serial:serial>/net-config")
 @blueprint.output(NetConfigSchema)
 def get_net_config(serial: str) -> NetConfigSchema:
-    raise NotImplementedError
+    require_owner(get_current_user(), serial)
+    return NetConfigSchema.model_validate(service.require_net_config(serial))

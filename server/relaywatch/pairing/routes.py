@@ -1,3 +1,7 @@
+from relaywatch.auth.sessions import get_current_user
+from relaywatch.database import db, get_database_time
+from relaywatch.members.access import require_member
+from relaywatch.pairing import service
 from relaywatch.pairing.schemas import PairingSchema, PairingUpdateSchema
 from relaywatch.routing import create_authenticated_blueprint
 
@@ -7,11 +11,14 @@ blueprint = create_authenticated_blueprint("pairing")
 @blueprint.get("/devices/<serial:serial>/pairing")
 @blueprint.output(PairingSchema)
 def get_pairing(serial: str) -> PairingSchema:
-    raise NotImplementedError
+    return PairingSchema.model_validate(require_member(get_current_user(), serial).device)
 
 
 @blueprint.put("/devices/<serial:serial>/pairing")
 @blueprint.input(PairingUpdateSchema)
 @blueprint.output(PairingSchema)
 def update_pairing(serial: str, json_data: PairingUpdateSchema) -> PairingSchema:
-    raise NotImplementedError
+    device = service.lock_pairing_devices(get_current_user(), serial, json_data.partner_serial)
+    service.update_pairing(device, get_current_user(), json_data, get_database_time())
+    db.session.commit()
+    return PairingSchema.model_validate(device)
