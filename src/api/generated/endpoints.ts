@@ -291,21 +291,19 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
-export type GetAccountApiResponse =
-  /** status 200 Successful response */ UserSchema;
+export type GetAccountApiResponse = /** status 200 Successful response */ User;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse =
-  /** status 200 Successful response */ UserSchema;
+  /** status 200 Successful response */ User;
 export type UpdateAccountApiArg = {
-  userUpdate: UserUpdateSchema;
+  userUpdate: UserUpdate;
 };
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
-export type GetHealthApiResponse =
-  /** status 200 Successful response */ HealthSchema;
+export type GetHealthApiResponse = /** status 200 Successful response */ Health;
 export type GetHealthApiArg = void;
 export type ListAlarmsApiResponse =
-  /** status 200 Successful response */ EventPageSchema;
+  /** status 200 Successful response */ EventPage;
 export type ListAlarmsApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -313,77 +311,75 @@ export type ListAlarmsApiArg = {
   activeOnly?: boolean;
 };
 export type ListDevicesApiResponse =
-  /** status 200 Successful response */ DeviceListSchema;
+  /** status 200 Successful response */ DeviceList;
 export type ListDevicesApiArg = void;
 export type AcknowledgeAlarmsApiResponse =
-  /** status 200 Successful response */ EventListSchema;
+  /** status 200 Successful response */ EventList;
 export type AcknowledgeAlarmsApiArg = {
-  alarmAcknowledgement: AlarmAcknowledgementSchema;
+  alarmAcknowledgement: AlarmAcknowledgement;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type RegisterPushTokenApiResponse =
-  /** status 200 Successful response */ PushStatusSchema;
+  /** status 200 Successful response */ PushStatus;
 export type RegisterPushTokenApiArg = {
-  pushToken: PushTokenSchema;
+  pushToken: PushToken;
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
 export type ClaimDeviceApiResponse =
-  /** status 200 Successful response */ DeviceSchema;
+  /** status 200 Successful response */ Device;
 export type ClaimDeviceApiArg = {
-  deviceClaim: DeviceClaimSchema;
+  deviceClaim: DeviceClaim;
 };
 export type GetPushStatusApiResponse =
-  /** status 200 Successful response */ PushStatusSchema;
+  /** status 200 Successful response */ PushStatus;
 export type GetPushStatusApiArg = void;
 export type SendTestAlarmApiResponse =
-  /** status 200 Successful response */ DeliverySchema;
+  /** status 200 Successful response */ Delivery;
 export type SendTestAlarmApiArg = void;
 export type VerifyCodeApiResponse =
-  /** status 200 Successful response */ SessionSchema;
+  /** status 200 Successful response */ Session;
 export type VerifyCodeApiArg = {
-  codeVerification: CodeVerificationSchema;
+  codeVerification: CodeVerification;
 };
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
-  codeRequest: CodeRequestSchema;
+  codeRequest: CodeRequest;
 };
 export type GetDeletionPreviewApiResponse =
-  /** status 200 Successful response */ DeletionPreviewSchema;
+  /** status 200 Successful response */ DeletionPreview;
 export type GetDeletionPreviewApiArg = void;
-export type GetEventApiResponse =
-  /** status 200 Successful response */ EventSchema;
+export type GetEventApiResponse = /** status 200 Successful response */ Event;
 export type GetEventApiArg = {
   eventId: string;
 };
-export type GetDeviceApiResponse =
-  /** status 200 Successful response */ DeviceSchema;
+export type GetDeviceApiResponse = /** status 200 Successful response */ Device;
 export type GetDeviceApiArg = {
   serial: string;
 };
 export type UpdateDeviceApiResponse =
-  /** status 200 Successful response */ DeviceSchema;
+  /** status 200 Successful response */ Device;
 export type UpdateDeviceApiArg = {
   serial: string;
-  deviceUpdate: DeviceUpdateSchema;
+  deviceUpdate: DeviceUpdate;
 };
 export type RemoveDeviceApiResponse = unknown;
 export type RemoveDeviceApiArg = {
   serial: string;
 };
 export type AcknowledgeAlarmApiResponse =
-  /** status 200 Successful response */ EventSchema;
+  /** status 200 Successful response */ Event;
 export type AcknowledgeAlarmApiArg = {
   eventId: string;
 };
 export type GetDeviceStateApiResponse =
-  /** status 200 Successful response */ DeviceStateSchema;
+  /** status 200 Successful response */ DeviceState;
 export type GetDeviceStateApiArg = {
   serial: string;
 };
 export type ListEventsApiResponse =
-  /** status 200 Successful response */ EventPageSchema;
+  /** status 200 Successful response */ EventPage;
 export type ListEventsApiArg = {
   serial: string;
   cursor?: string | null;
@@ -396,46 +392,46 @@ export type ListEventsApiArg = {
   channelIndex?: number | null;
 };
 export type ListMembersApiResponse =
-  /** status 200 Successful response */ MemberListSchema;
+  /** status 200 Successful response */ MemberList;
 export type ListMembersApiArg = {
   serial: string;
 };
 export type InviteMemberApiResponse =
-  /** status 200 Successful response */ MemberSchema;
+  /** status 200 Successful response */ Member;
 export type InviteMemberApiArg = {
   serial: string;
-  invitation: InvitationSchema;
+  invitation: Invitation;
 };
 export type GetPairingApiResponse =
-  /** status 200 Successful response */ PairingSchema;
+  /** status 200 Successful response */ Pairing;
 export type GetPairingApiArg = {
   serial: string;
 };
 export type UpdatePairingApiResponse =
-  /** status 200 Successful response */ PairingSchema;
+  /** status 200 Successful response */ Pairing;
 export type UpdatePairingApiArg = {
   serial: string;
-  pairingUpdate: PairingUpdateSchema;
+  pairingUpdate: PairingUpdate;
 };
 export type ListChannelsApiResponse =
-  /** status 200 Successful response */ ChannelListSchema;
+  /** status 200 Successful response */ ChannelList;
 export type ListChannelsApiArg = {
   serial: string;
 };
 export type UpdateChannelsApiResponse =
-  /** status 200 Successful response */ ChannelListSchema;
+  /** status 200 Successful response */ ChannelList;
 export type UpdateChannelsApiArg = {
   serial: string;
-  channelUpdateList: ChannelUpdateListSchema;
+  channelUpdateList: ChannelUpdateList;
 };
 export type CreateCommandApiResponse =
-  /** status 200 Successful response */ CommandSchema;
+  /** status 200 Successful response */ Command;
 export type CreateCommandApiArg = {
   serial: string;
-  commandRequest: CommandRequestSchema;
+  commandRequest: CommandRequest;
 };
 export type GetTimelineApiResponse =
-  /** status 200 Successful response */ TimelineSchema;
+  /** status 200 Successful response */ Timeline;
 export type GetTimelineApiArg = {
   serial: string;
   channelKind: "in" | "out";
@@ -443,31 +439,31 @@ export type GetTimelineApiArg = {
   range?: "24h" | "7d" | "30d";
 };
 export type GetTestAlarmApiResponse =
-  /** status 200 Successful response */ DeliverySchema;
+  /** status 200 Successful response */ Delivery;
 export type GetTestAlarmApiArg = {
   deliveryId: string;
 };
 export type GetNetConfigApiResponse =
-  /** status 200 Successful response */ NetConfigSchema;
+  /** status 200 Successful response */ NetConfig;
 export type GetNetConfigApiArg = {
   serial: string;
 };
 export type RequestNetConfigApiResponse =
-  /** status 200 Successful response */ NetConfigSchema;
+  /** status 200 Successful response */ NetConfig;
 export type RequestNetConfigApiArg = {
   serial: string;
-  netConfigRequest: NetConfigRequestSchemaWrite;
+  netConfigRequest: NetConfigRequestWrite;
 };
 export type ListAlarmRulesApiResponse =
-  /** status 200 Successful response */ AlarmRuleListSchema;
+  /** status 200 Successful response */ AlarmRuleList;
 export type ListAlarmRulesApiArg = {
   serial: string;
 };
 export type UpdateAlarmRulesApiResponse =
-  /** status 200 Successful response */ AlarmRuleListSchema;
+  /** status 200 Successful response */ AlarmRuleList;
 export type UpdateAlarmRulesApiArg = {
   serial: string;
-  alarmRuleUpdateList: AlarmRuleUpdateListSchema;
+  alarmRuleUpdateList: AlarmRuleUpdateList;
 };
 export type ExportEventsApiResponse =
   /** status 200 Successful response */ Blob;
@@ -482,45 +478,45 @@ export type ExportEventsApiArg = {
   timeZone?: string;
 };
 export type GetCommandApiResponse =
-  /** status 200 Successful response */ CommandSchema;
+  /** status 200 Successful response */ Command;
 export type GetCommandApiArg = {
   serial: string;
   cmdId: string;
 };
 export type UpdateMemberApiResponse =
-  /** status 200 Successful response */ MemberSchema;
+  /** status 200 Successful response */ Member;
 export type UpdateMemberApiArg = {
   serial: string;
   userId: string;
-  memberUpdate: MemberUpdateSchema;
+  memberUpdate: MemberUpdate;
 };
 export type RemoveMemberApiResponse = unknown;
 export type RemoveMemberApiArg = {
   serial: string;
   userId: string;
 };
-export type UserSchema = {
+export type User = {
   id: string;
   email: string;
   displayName: string | null;
   createdAt: string;
 };
-export type ErrorSchema = {
+export type Error = {
   code: string;
   message: string;
   fields?: {
     [key: string]: string;
   } | null;
 };
-export type UserUpdateSchema = {
+export type UserUpdate = {
   displayName: string;
 };
-export type HealthSchema = {
+export type Health = {
   serverTime: string;
   /** Background loops that have stopped. If any, the status is 503. */
   stalled: ("deadlineLoop" | "outbox")[];
 };
-export type EventSchema = {
+export type Event = {
   id: string;
   deviceId: string;
   type: "command" | "input" | "output" | "alarm" | "config" | "connection";
@@ -548,20 +544,20 @@ export type EventSchema = {
   ackBy: string | null;
   ackByName: string | null;
 };
-export type EventPageSchema = {
-  items: EventSchema[];
+export type EventPage = {
+  items: Event[];
   nextCursor: string | null;
 };
-export type PendingNetConfigSchema = {
+export type PendingNetConfig = {
   ssid: string;
   requestedAt: string;
 };
-export type InputAlarmSchema = {
+export type InputAlarm = {
   inputIndex: number;
   at: string;
   isCleared: boolean;
 };
-export type CommandSchema = {
+export type Command = {
   cmdId: string;
   serial: string;
   userId: string | null;
@@ -573,13 +569,13 @@ export type CommandSchema = {
   ackAt: string | null;
   errorCode: string | null;
 };
-export type LastOperatorSchema = {
+export type LastOperator = {
   /** Null if the account has been deleted. */
   userId: string | null;
   userName: string | null;
   at: string;
 };
-export type DeviceSchema = {
+export type Device = {
   serial: string;
   inputs: number;
   outputs: number;
@@ -598,7 +594,7 @@ export type DeviceSchema = {
   firmware: string | null;
   netType: ("wifi" | "modem") | null;
   ssid: string | null;
-  pendingNetConfig: PendingNetConfigSchema | null;
+  pendingNetConfig: PendingNetConfig | null;
   supportsWirelessSetup: boolean;
   supportsWiredPair: boolean;
   /** Whether the device has confirmed its current rules and pairing. */
@@ -606,57 +602,57 @@ export type DeviceSchema = {
   activeAlarmCount: number;
   /** Active alarms that nobody has acknowledged. */
   unacknowledgedAlarmCount: number;
-  inputAlarms: InputAlarmSchema[];
-  pendingCommands: CommandSchema[];
-  lastOperator: LastOperatorSchema | null;
+  inputAlarms: InputAlarm[];
+  pendingCommands: Command[];
+  lastOperator: LastOperator | null;
 };
-export type DeviceListSchema = DeviceSchema[];
-export type EventListSchema = EventSchema[];
-export type AlarmAcknowledgementSchema = {
+export type DeviceList = Device[];
+export type EventList = Event[];
+export type AlarmAcknowledgement = {
   eventIds: string[];
 };
-export type PushStatusSchema = {
+export type PushStatus = {
   /** If false, alarms go by email. */
   isPushServerConfigured: boolean;
   hasPushToken: boolean;
 };
-export type PushTokenSchema = {
+export type PushToken = {
   token: string;
   platform: "ios" | "android";
   soundOn: boolean;
 };
-export type DeviceClaimSchema = {
+export type DeviceClaim = {
   serial: string;
   claimCode: string;
   name: string;
 };
-export type DeliverySchema = {
+export type Delivery = {
   deliveryId: string;
   transport: "push" | "email";
   state: "pending" | "sent" | "failed";
 };
-export type SessionSchema = {
+export type Session = {
   token: string;
-  user: UserSchema;
+  user: User;
 };
-export type CodeVerificationSchema = {
+export type CodeVerification = {
   email: string;
   code: string;
 };
-export type CodeRequestSchema = {
+export type CodeRequest = {
   email: string;
 };
-export type DeviceSummarySchema = {
+export type DeviceSummary = {
   serial: string;
   name: string;
 };
-export type DeletionPreviewSchema = {
-  solelyOwnedDevices: DeviceSummarySchema[];
+export type DeletionPreview = {
+  solelyOwnedDevices: DeviceSummary[];
 };
-export type DeviceUpdateSchema = {
+export type DeviceUpdate = {
   name: string;
 };
-export type DeviceStateSchema = {
+export type DeviceState = {
   serial: string;
   inputs: number;
   outputs: number;
@@ -665,7 +661,7 @@ export type DeviceStateSchema = {
   online: boolean;
   stateVersion: number;
 };
-export type MemberSchema = {
+export type Member = {
   userId: string;
   email: string;
   displayName: string | null;
@@ -674,12 +670,12 @@ export type MemberSchema = {
   /** True until the invited address signs in for the first time. */
   isPending: boolean;
 };
-export type MemberListSchema = MemberSchema[];
-export type InvitationSchema = {
+export type MemberList = Member[];
+export type Invitation = {
   email: string;
   role: "operator" | "viewer";
 };
-export type PairingSchema = {
+export type Pairing = {
   mode: "multi" | "wiredPair" | "netPair" | "expansion";
   partnerSerial: string | null;
   /** Item i is the partner's output that input i + 1 drives. */
@@ -688,14 +684,14 @@ export type PairingSchema = {
   partnerCrossMap: (number | null)[];
   linkLossState: "off" | "hold";
 };
-export type PairingUpdateSchema = {
+export type PairingUpdate = {
   mode: "multi" | "wiredPair" | "netPair" | "expansion";
   partnerSerial?: string | null;
   crossMap?: (number | null)[] | null;
   partnerCrossMap?: (number | null)[] | null;
   linkLossState?: "off" | "hold";
 };
-export type ChannelSchema = {
+export type Channel = {
   kind: "in" | "out";
   index: number;
   label: string;
@@ -705,8 +701,8 @@ export type ChannelSchema = {
   color: string;
   deviceId: string;
 };
-export type ChannelListSchema = ChannelSchema[];
-export type ChannelUpdateSchema = {
+export type ChannelList = Channel[];
+export type ChannelUpdate = {
   kind: "in" | "out";
   index: number;
   label: string;
@@ -715,19 +711,19 @@ export type ChannelUpdateSchema = {
   critical: boolean;
   color: string;
 };
-export type ChannelUpdateListSchema = ChannelUpdateSchema[];
-export type CommandRequestSchema = {
+export type ChannelUpdateList = ChannelUpdate[];
+export type CommandRequest = {
   cmdId: string;
   outputIndex: number;
   value: boolean;
   expiresAt?: string | null;
 };
-export type TimelineBucketSchema = {
+export type TimelineBucket = {
   onSec: number;
   offlineSec: number;
   noDataSec: number;
 };
-export type TimelineSchema = {
+export type Timeline = {
   start: string;
   end: string;
   onSec: number;
@@ -738,29 +734,29 @@ export type TimelineSchema = {
   /** Changes from OFF to ON. */
   startCount: number;
   /** Equal slices of the range, oldest first. */
-  buckets: TimelineBucketSchema[];
-  lastChange: EventSchema | null;
+  buckets: TimelineBucket[];
+  lastChange: Event | null;
 };
-export type NetConfigSchema = {
+export type NetConfig = {
   netConfigId: string;
   netType: "wifi" | "modem";
   ssid: string;
   state: "pending" | "confirmed" | "timeout";
   requestedAt: string;
 };
-export type NetConfigRequestSchema = {
+export type NetConfigRequest = {
   netType: "wifi" | "modem";
   /** Wi-Fi: 1 to 32 bytes of UTF-8. Modem: the APN. */
   ssid: string;
 };
-export type NetConfigRequestSchemaWrite = {
+export type NetConfigRequestWrite = {
   netType: "wifi" | "modem";
   /** Wi-Fi: 1 to 32 bytes of UTF-8. Modem: the APN. */
   ssid: string;
   /** Wi-Fi: 8 to 63 characters. Modem: may be empty. */
   password: string;
 };
-export type AlarmRuleSchema = {
+export type AlarmRule = {
   inputIndex: number;
   trigger: "none" | "on" | "off" | "change";
   debounceSec: number;
@@ -768,16 +764,16 @@ export type AlarmRuleSchema = {
   sound: boolean;
   deviceId: string;
 };
-export type AlarmRuleListSchema = AlarmRuleSchema[];
-export type AlarmRuleUpdateSchema = {
+export type AlarmRuleList = AlarmRule[];
+export type AlarmRuleUpdate = {
   inputIndex: number;
   trigger: "none" | "on" | "off" | "change";
   debounceSec: number;
   severity: "info" | "alarm";
   sound: boolean;
 };
-export type AlarmRuleUpdateListSchema = AlarmRuleUpdateSchema[];
-export type MemberUpdateSchema = {
+export type AlarmRuleUpdateList = AlarmRuleUpdate[];
+export type MemberUpdate = {
   role: "owner" | "operator" | "viewer";
 };
 export const {
