@@ -1,2 +1,5 @@
-// The preset adds the worklets plugin, and React Compiler when app.config.ts enables it.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  // The preset adds the worklets plugin, and React Compiler when app.config.ts enables it.
+  presets: ['babel-preset-expo'],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,0 +1,44 @@
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import type { Adapters } from '@/adapters';
+import { useSessionStatus } from '@/hooks/use-session';
+import { useTheme } from '@/hooks/use-theme';
+import { createAppStore, startApp } from '@/store';
+
+import { AppProviders } from './app-providers';
+import { ErrorBoundary } from './error-boundary';
+import { RootNavigator } from './root-navigator';
+
+function AppContent(): ReactElement | null {
+  const theme = useTheme();
+  const isRestoring = useSessionStatus() === 'restoring';
+
+  useEffect(() => {
+    if (!isRestoring) {
+      SplashScreen.hide();
+    }
+  }, [isRestoring]);
+
+  if (isRestoring) {
+    return null;
+  }
+  return (
+    <ErrorBoundary>
+      <NavigationContainer theme={theme.navigation}>
+        <RootNavigator />
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+}
+
+export function App({ adapters }: { adapters: Adapters }): ReactElement {
+  const [store] = useState(() => createAppStore(adapters));
+  useEffect(() => store.dispatch(startApp()), [store]);
+  return (
+    <AppProviders adapters={adapters} store={store}>
+      <AppContent />
+    </AppProviders>
+  );
+}

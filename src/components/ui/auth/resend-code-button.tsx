@@ -1,0 +1,57 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { useToast } from '@/components/toast';
+import { useSignIn } from '@/hooks/use-sign-in';
+import { translate } from '@/lang';
+
+const RESEND_DELAY_SEC = 30;
+
+/** Counts on the wall clock, because timers stop while the user is in their mail app. */
+function useCountdown(durationSec: number): [remainingSec: number, restart: () => void] {
+  const [startedAtMs, setStartedAtMs] = useState(Date.now);
+  const [remainingSec, setRemainingSec] = useState(durationSec);
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      const elapsedSec = Math.round(Math.abs(Date.now() - startedAtMs) / 1000);
+      setRemainingSec(Math.max(durationSec - elapsedSec, 0));
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [startedAtMs, durationSec]);
+
+  function restartCountdown(): void {
+    setStartedAtMs(Date.now());
+    setRemainingSec(durationSec);
+  }
+
+  return [remainingSec, restartCountdown];
+}
+
+export function ResendCodeButton({ email }: { email: string }): ReactElement {
+  const { requestCode } = useSignIn();
+  const showToast = useToast();
+  const [remainingSec, restartCountdown] = useCountdown(RESEND_DELAY_SEC);
+  const [isSending, setIsSending] = useState(false);
+
+  async function resendCode(): Promise<void> {
+    setIsSending(true);
+    if (await requestCode(email)) {
+      restartCountdown();
+      showToast({ title: translate('auth.code.resent'), detail: email, icon: 'email-outline' });
+    }
+    setIsSending(false);
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={translate(remainingSec > 0 ? 'auth.code.resendLater' : 'auth.code.resend', {
+        seconds: remainingSec,
+      })}
+      disabled={remainingSec > 0}
+      isLoading={isSending}
+      onPress={resendCode}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Event } from '@/api';
+import type { ApiError } from '@/api/errors';
+import { syncCompleted } from '@/store/actions';
+import { selectDeviceCount } from '@/store/devices/list-selectors';
+import { getFilterKey, type EventFilter } from '@/store/events/event-filter';
+import { selectEventList } from '@/store/events/selectors';
+import { fetchFirstPage, fetchNextPage, refetchEventList } from '@/store/events/thunks';
+
+import { useActionEffect } from './use-action-effect';
+import { useAppDispatch, useAppSelector } from './use-store';
+
+export interface EventListResult {
+  /** Newest first. Undefined until a page has been fetched or restored from the cache. */
+  events: Event[] | undefined;
+  error: ApiError | undefined;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  refresh: () => Promise<void>;
+}
+
+/** A paged list of events that follows the socket and is available offline. */
+export function useEventList(filter: EventFilter): EventListResult {
+  const dispatch = useAppDispatch();
+  const filterKey = getFilterKey(filter);
+  const list = useAppSelector((state) => selectEventList(state, filterKey));
+  // A list over all devices gains the earlier events of a device that the user joins.
+  const deviceCount = useAppSelector((state) => (filter.serial ? 1 : selectDeviceCount(state)));
+  const refresh = (): Promise<void> => dispatch(refetchEventList(filter));
+  const loadFirstPage = useEffectEvent(() => void dispatch(fetchFirstPage(filter)));
+
+  useEffect(() => loadFirstPage(), [filterKey, deviceCount]);
+  useActionEffect(syncCompleted.match, () => void refresh());
+
+  return {
+    events: list?.window?.events,
+    error: list?.error,
+    hasMore: list?.window?.hasMore ?? false,
+    isLoadingMore: Boolean(list?.request?.cursor),
+    loadMore: () => void dispatch(fetchNextPage(filter)),
+    refresh,
+  };
+}

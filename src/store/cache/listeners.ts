@@ -1,0 +1,37 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { api } from '@/api';
+import { CacheWriter } from '@/database/cache-writer';
+import type { Database } from '@/database/database';
+
+import {
+  appBackgrounded,
+  deviceRemoved,
+  sessionEnded,
+  sessionStarted,
+  syncCompleted,
+} from '../actions';
+import { selectCacheEntries } from './selectors';
+import { heartbeatReceived, socketClosed } from '../connection/slice';
+import { pageReceived } from '../events/slice';
+import type { AppStartListening } from '../types';
+
+export function startCacheListeners(startListening: AppStartListening, database: Database): void {
+  const cacheWriter = new CacheWriter(database);
+  startListening({
+    // Live updates are saved with the next heartbeat, however many of them arrive.
+    matcher: isAnyOf(
+      heartbeatReceived,
+      syncCompleted,
+      pageReceived,
+      api.endpoints.listChannels.matchFulfilled,
+      api.endpoints.updateAccount.matchFulfilled,
+      socketClosed,
+      appBackgrounded,
+      deviceRemoved,
+      sessionStarted,
+      sessionEnded,
+    ),
+    effect: (_action, { getState }) => cacheWriter.saveEntries(selectCacheEntries(getState())),
+  });
+}

@@ -1,0 +1,48 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { normalizeCode } from '@/validation/code';
+
+import type { RootState } from '../types';
+import { selectDetailsByName, selectDeviceState } from './selectors';
+import type { DeviceDetails } from './slice';
+
+/** Ignores letter case, accents, spaces and dashes. */
+function normalizeSearchText(text: string): string {
+  return normalizeCode(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+const selectMatchingDetails = createSelector(
+  [selectDetailsByName, (_state: RootState, query: string) => normalizeSearchText(query)],
+  (detailsByName, searchText) =>
+    detailsByName.filter(
+      ({ name, serial }) =>
+        serial.includes(searchText) || normalizeSearchText(name).includes(searchText),
+    ),
+);
+
+/** Lower is more urgent. */
+function getAttentionRank(state: RootState, details: DeviceDetails): number {
+  if (details.activeAlarmCount > 0) {
+    return details.unacknowledgedAlarmCount > 0 ? 0 : 1;
+  }
+  return selectDeviceState(state, details.serial)?.online ? 3 : 2;
+}
+
+/** Devices that need attention come first. The sort is stable, so names order each rank. */
+export function selectListedSerials(state: RootState, query: string): string[] {
+  return selectMatchingDetails(state, query)
+    .map((details) => ({ serial: details.serial, rank: getAttentionRank(state, details) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ serial }) => serial);
+}
+
+export function selectDeviceCount(state: RootState): number {
+  return selectDetailsByName(state).length;
+}
+
+export function selectOnlineDeviceCount(state: RootState): number {
+  return selectDetailsByName(state).filter(({ serial }) => selectDeviceState(state, serial)?.online)
+    .length;
+}
