@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import { translate } from '@/lang';
 
 import { Button } from './button';
@@ -16,6 +16,7 @@ interface ConfirmationSheetProps {
   /** The sheet stays open until the owner clears `isOpen`. */
   onConfirm: () => void;
   icon: IconName;
+  tone?: Tone;
   title: string;
   message: string;
   confirmLabel: string;
@@ -30,6 +31,7 @@ export function ConfirmationSheet({
   onClose,
   onConfirm,
   icon,
+  tone = 'warning',
   title,
   message,
   confirmLabel,
@@ -44,7 +46,7 @@ export function ConfirmationSheet({
       isDismissible={!isLoading}
       onClose={onClose}
       title={title}
-      header={<IconTile icon={icon} tone={isDestructive ? 'error' : 'warning'} isLarge />}
+      header={<IconTile icon={icon} tone={isDestructive ? 'error' : tone} isLarge />}
       footer={
         <>
           <Button

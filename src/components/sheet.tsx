@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -16,6 +17,7 @@ interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  trailing?: ReactNode;
   onClose: () => void;
 }
 
@@ -28,7 +30,13 @@ interface SheetProps extends SheetHeaderProps {
   footer?: ReactNode;
 }
 
-function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): ReactElement {
+function SheetHeader({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onClose,
+}: SheetHeaderProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -44,6 +52,7 @@ function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): R
           </Text>
         ) : null}
       </View>
+      {trailing}
       <Touchable
         aria-label={translate('common.close')}
         onPress={onClose}
@@ -59,7 +68,9 @@ function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): R
 
 /** A modal bottom sheet. Its children mount anew each time that it opens. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { isOpen, isDismissible = true, onClose } = props;
+  const { isDismissible = true, onClose } = props;
+  // A tapped alarm can open another screen above the one that owns the sheet.
+  const isOpen = useIsFocused() && props.isOpen;
   const styles = useStyles();
   // The props of the last open render stay on screen during the closing animation.
   const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null);
@@ -104,7 +115,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!visibleProps) {
     return null;
   }
-  const { title, subtitle, leading, header, children, footer } = visibleProps;
+  const { title, header, children, footer } = visibleProps;
   return (
     <Portal key={presentation.id}>
       <SheetPanel
@@ -114,9 +125,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
         onRequestClose={requestClose}
         onClosed={handleClosed}
       >
-        {header ?? (
-          <SheetHeader title={title} subtitle={subtitle} leading={leading} onClose={requestClose} />
-        )}
+        {header ?? <SheetHeader {...visibleProps} onClose={requestClose} />}
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </SheetPanel>

@@ -12,7 +12,14 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isDirty, ({ data }) => setDeferredAction(data.action));
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    // The app resets the stack when access to a device is lost; the input cannot be saved then.
+    if (action.type === 'RESET') {
+      navigation.dispatch(action);
+    } else {
+      setDeferredAction(action);
+    }
+  });
 
   function dispatchDeferredAction(): void {
     setDeferredAction(null);

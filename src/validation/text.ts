@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { translate } from '@/lang';
 
-const CONTROL_CHARACTER_PATTERN = /\p{Cc}/u;
+const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}]/u;
 
 export function normalizeText(text: string): string {
   return text.normalize('NFC').trim();

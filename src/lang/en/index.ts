@@ -3,6 +3,7 @@ import alarms from './alarms.json';
 import auth from './auth.json';
 import channels from './channels.json';
 import common from './common.json';
+import connection from './connection.json';
 import dashboard from './dashboard.json';
 import devices from './devices.json';
 import history from './history.json';
@@ -10,6 +11,7 @@ import members from './members.json';
 import pairing from './pairing.json';
 import settings from './settings.json';
 import setup from './setup.json';
+import time from './time.json';
 
 export const en = {
   account,
@@ -17,6 +19,7 @@ export const en = {
   auth,
   channels,
   common,
+  connection,
   dashboard,
   devices,
   history,
@@ -24,4 +27,5 @@ export const en = {
   pairing,
   settings,
   setup,
+  time,
 };
