@@ -7,6 +7,7 @@ from flask import current_app
 from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_DISTINCT_KEY_CHARACTERS = 8
 
@@ -51,7 +52,7 @@ class Settings(BaseSettings):
     def select_driver(cls, database_url: str) -> str:
         try:
             url = make_url(database_url)
-        except ValueError:
+        except ArgumentError:
             # The original message quotes a part of the URL, which can be the password.
             raise ValueError("expected postgresql://user:password@host:port/database") from None
         return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)

@@ -4,11 +4,30 @@ from datetime import datetime
 from typing import Any, ClassVar, Literal
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, String, Text, func, select
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy import ColumnElement, DateTime, Executable, MetaData, String, Text, delete, func, select
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 # Serials are ASCII, and the C collation makes each index comparison a memcmp.
 SERIAL_TYPE = String(12, collation="C")
+
+
+# Both ends notice a dead peer within 11 s: the client to reconnect, and PostgreSQL to release the client's row locks.
+# JIT compilation takes longer than any of the queries here.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+    "options": "-c tcp_keepalives_idle=5 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=3"
+    " -c timezone=UTC -c jit=off",
+}
+ENGINE_OPTIONS = {
+    "connect_args": CONNECTION_OPTIONS,
+    "hide_parameters": True,
+    "pool_size": 10,
+    "max_overflow": 5,
+    "pool_timeout": 10,
+}
 
 
 class Model(DeclarativeBase):
@@ -31,3 +50,21 @@ def get_database_time() -> datetime:
     """Return PostgreSQL's clock, which all processes use so that hosts cannot disagree on a deadline."""
     now: datetime = db.session.execute(select(func.clock_timestamp())).scalar_one()
     return now
+
+
+def acquire_advisory_lock(key: str) -> None:
+    """Wait for the lock named `key`, and hold it until the transaction ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def fetch_dicts(statement: Executable) -> list[dict[str, Any]]:
+    """Return rows as plain dictionaries, which pydantic validates several times faster than ORM objects."""
+    result = db.session.execute(statement)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def delete_unlocked_rows(primary_key: InstrumentedAttribute[Any], condition: ColumnElement[bool]) -> None:
+    """Delete the rows that match `condition`, skipping locked ones, so that a cleanup never waits or deadlocks."""
+    unlocked_keys = select(primary_key).where(condition).with_for_update(skip_locked=True)
+    db.session.execute(delete(primary_key.class_).where(primary_key.in_(unlocked_keys)))

@@ -37,3 +37,19 @@ class RateLimitError(ApiError):
     def __init__(self, code: str, message: str, retry_after_sec: int) -> None:
         super().__init__(code, message)
         self.retry_after_sec = retry_after_sec
+
+
+class UnavailableError(ApiError):
+    status_code = 503
+
+    def __init__(
+        self, code: str = "unavailable", message: str = "The server is unavailable. Try again shortly."
+    ) -> None:
+        super().__init__(code, message)
+
+
+class InternalError(ApiError):
+    status_code = 500
+
+    def __init__(self) -> None:
+        super().__init__("internalError", "Something went wrong on the server. Try again.")

@@ -4,6 +4,8 @@ gunicorn itself reads the number of workers from WEB_CONCURRENCY. Do not preload
 apply gevent's patch before psycopg is imported, or every query blocks the whole worker.
 """
 
+from gunicorn.workers.base import Worker
+
 from relaywatch.config import load_settings
 
 _settings = load_settings()
@@ -15,4 +17,11 @@ worker_class = "gevent"
 # Each connected phone holds one connection.
 worker_connections = 10_000
 graceful_timeout = 15
-loglevel = _settings.log_level
+control_socket_disable = True
+
+
+def post_worker_init(worker: Worker) -> None:
+    # Imported here, after the worker has applied gevent's patch.
+    from relaywatch.web import start_background_tasks
+
+    start_background_tasks(worker.wsgi, is_running=lambda: worker.alive)

@@ -13,6 +13,13 @@ logger = logging.getLogger("relaywatch.requests")
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
+# PostgreSQL quotes the values of a rejected row in this line of its error message.
+ERROR_DETAIL_PATTERN = re.compile(r"^DETAIL:  (Key|Failing row) .*$", re.MULTILINE)
+
+
+class RedactingFormatter(logging.Formatter):
+    def format(self, record: logging.LogRecord) -> str:
+        return ERROR_DETAIL_PATTERN.sub("DETAIL:  [values hidden]", super().format(record))
 
 
 def add_log_context(record: logging.LogRecord) -> bool:
@@ -23,7 +30,7 @@ def add_log_context(record: logging.LogRecord) -> bool:
 
 def configure_logging() -> None:
     """Log to standard error at LOG_LEVEL, with times in UTC."""
-    formatter = logging.Formatter(
+    formatter = RedactingFormatter(
         "%(asctime)s.%(msecs)03dZ %(levelname)s %(name)s%(context)s %(message)s", datefmt="%Y-%m-%dT%H:%M:%S"
     )
     formatter.converter = time.gmtime

@@ -1,5 +1,6 @@
 """Plain-text mail over SMTP."""
 
+import logging
 import smtplib
 import ssl
 from contextlib import ExitStack
@@ -9,6 +10,9 @@ from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
 
 from relaywatch.config import Settings
+from relaywatch.errors import UnavailableError
+
+logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SEC = 10
 
@@ -49,3 +53,14 @@ def send_mail(recipient: str, subject: str, body: str) -> None:
     """Return once the mail server has accepted the message. Raises OSError, the base class of smtplib's errors."""
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
         connection.send(Message(encode_subject(subject), recipients=[recipient], body=body))
+
+
+def send_requested_mail(recipient: str, subject: str, body: str) -> None:
+    """Send mail during a request, and fail the request if the mail server does not accept it."""
+    try:
+        send_mail(recipient, subject, body)
+    except OSError as error:
+        logger.error("Sending mail failed: %r", error)
+        raise UnavailableError(
+            "mailUnavailable", "Could not send the email. Check the address and try again."
+        ) from None

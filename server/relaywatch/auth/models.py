@@ -21,6 +21,10 @@ class User(Model):
     def name(self) -> str:
         return self.display_name or self.email
 
+    @property
+    def is_pending(self) -> bool:
+        return self.first_sign_in_at is None
+
 
 class UserSession(Model):
     __tablename__ = "sessions"
@@ -34,3 +38,14 @@ class UserSession(Model):
 
     # Flask-Login reads this from the object that its request loader returns.
     is_authenticated = True
+
+
+class SignInCode(Model):
+    """The newest code that was sent to an address, until it is used."""
+
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    failure_count: Mapped[int]

@@ -1,4 +1,8 @@
+from relaywatch.auth.sessions import get_current_user
+from relaywatch.channels import service
 from relaywatch.channels.schemas import ChannelListSchema, ChannelUpdateListSchema
+from relaywatch.database import db, get_database_time
+from relaywatch.members.access import require_member
 from relaywatch.routing import create_authenticated_blueprint
 
 blueprint = create_authenticated_blueprint("channels")
@@ -7,11 +11,14 @@ blueprint = create_authenticated_blueprint("channels")
 @blueprint.get("/devices/<serial:serial>/channels")
 @blueprint.output(ChannelListSchema)
 def list_channels(serial: str) -> ChannelListSchema:
-    raise NotImplementedError
+    require_member(get_current_user(), serial)
+    return ChannelListSchema.model_validate(service.list_channels(serial))
 
 
 @blueprint.put("/devices/<serial:serial>/channels")
 @blueprint.input(ChannelUpdateListSchema)
 @blueprint.output(ChannelListSchema)
 def update_channels(serial: str, json_data: ChannelUpdateListSchema) -> ChannelListSchema:
-    raise NotImplementedError
+    channels = service.update_channels(get_current_user(), serial, json_data.root, get_database_time())
+    db.session.commit()
+    return ChannelListSchema.model_validate(channels)

@@ -1,3 +1,6 @@
+from relaywatch.auth.sessions import get_current_user
+from relaywatch.database import db, get_database_time
+from relaywatch.devices import queries, removal, service
 from relaywatch.devices.schemas import (
     DeviceClaimSchema,
     DeviceListSchema,
@@ -5,6 +8,7 @@ from relaywatch.devices.schemas import (
     DeviceStateSchema,
     DeviceUpdateSchema,
 )
+from relaywatch.members.access import require_member
 from relaywatch.routing import NoContent, create_authenticated_blueprint
 
 blueprint = create_authenticated_blueprint("devices")
@@ -13,36 +17,43 @@ blueprint = create_authenticated_blueprint("devices")
 @blueprint.get("/devices")
 @blueprint.output(DeviceListSchema)
 def list_devices() -> DeviceListSchema:
-    raise NotImplementedError
+    return DeviceListSchema(queries.list_devices(get_current_user(), get_database_time()))
 
 
 @blueprint.post("/devices/claim")
 @blueprint.input(DeviceClaimSchema)
 @blueprint.output(DeviceSchema)
 def claim_device(json_data: DeviceClaimSchema) -> DeviceSchema:
-    raise NotImplementedError
+    user, now = get_current_user(), get_database_time()
+    service.claim_device(user, json_data, now)
+    return queries.get_device(user, json_data.serial, now)
 
 
 @blueprint.get("/devices/<serial:serial>")
 @blueprint.output(DeviceSchema)
 def get_device(serial: str) -> DeviceSchema:
-    raise NotImplementedError
+    return queries.get_device(get_current_user(), serial, get_database_time())
 
 
 @blueprint.patch("/devices/<serial:serial>")
 @blueprint.input(DeviceUpdateSchema)
 @blueprint.output(DeviceSchema)
 def update_device(serial: str, json_data: DeviceUpdateSchema) -> DeviceSchema:
-    raise NotImplementedError
+    user, now = get_current_user(), get_database_time()
+    service.rename_device(user, serial, json_data.name, now)
+    db.session.commit()
+    return queries.get_device(user, serial, now)
 
 
 @blueprint.delete("/devices/<serial:serial>")
 @blueprint.output({}, status_code=204)
 def remove_device(serial: str) -> NoContent:
-    raise NotImplementedError
+    removal.remove_device(get_current_user(), serial, get_database_time())
+    db.session.commit()
+    return {}
 
 
 @blueprint.get("/devices/<serial:serial>/state")
 @blueprint.output(DeviceStateSchema)
 def get_device_state(serial: str) -> DeviceStateSchema:
-    raise NotImplementedError
+    return queries.build_device_state(require_member(get_current_user(), serial).device, get_database_time())

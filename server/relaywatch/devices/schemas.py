@@ -71,3 +71,9 @@ class DeviceClaimSchema(ApiSchema):
 
 class DeviceUpdateSchema(ApiSchema):
     name: Name
+
+
+class DeviceCredentialsSchema(ApiSchema):
+    serial: str
+    claim_code: str = Field(repr=False)
+    secret: str = Field(repr=False)

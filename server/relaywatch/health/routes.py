@@ -1,3 +1,5 @@
+from typing import Any
+
 from apiflask import APIBlueprint
 
 from relaywatch.database import get_database_time
@@ -6,7 +8,7 @@ from relaywatch.health.schemas import HealthSchema
 
 blueprint = APIBlueprint("health", __name__)
 
-STALLED_RESPONSE = {
+STALLED_RESPONSE: dict[str, Any] = {
     "description": "A background loop has stopped",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/HealthSchema"}}},
 }

@@ -21,5 +21,5 @@ def record_heartbeat(name: HeartbeatName, now: datetime) -> None:
 
 def list_stalled_loops(now: datetime) -> list[HeartbeatName]:
     """Return the loops whose heartbeat is too old, and those that have never run."""
-    times = {name: at for name, at in db.session.execute(select(Heartbeat.name, Heartbeat.at))}
+    times = {heartbeat.name: heartbeat.at for heartbeat in db.session.scalars(select(Heartbeat))}
     return [name for name, timeout in STALL_TIMEOUTS.items() if name not in times or now - times[name] > timeout]

@@ -1,5 +1,8 @@
 """Role checks. Every read and write of a device goes through one of these."""
 
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
@@ -9,6 +12,15 @@ from relaywatch.devices.models import Device
 from relaywatch.errors import ForbiddenError, NotFoundError
 from relaywatch.members.models import Membership, Role
 from relaywatch.protocol import DeviceMode
+
+
+class DeviceNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("deviceNotFound", "Device not found")
+
+
+def list_member_serials(user_id: UUID) -> Sequence[str]:
+    return db.session.scalars(select(Membership.device_id).where(Membership.user_id == user_id)).all()
 
 
 def get_effective_role(assigned_role: Role, mode: DeviceMode) -> Role:
@@ -31,7 +43,7 @@ def require_member(user: User, serial: str) -> Membership:
         Membership, (serial, user.id), options=[joinedload(Membership.device)], populate_existing=True
     )
     if membership is None:
-        raise NotFoundError("deviceNotFound", "Device not found")
+        raise DeviceNotFoundError
     return membership
 
 

@@ -36,9 +36,9 @@ def publish_alarm(serial: str, event_id: UUID) -> None:
     queue_message(CLIENT_CHANNEL, "alarm", serial, event_id)
 
 
-def publish_membership_changed(serial: str, user_id: UUID) -> None:
-    """Make the user's sockets join or leave the device's room, according to the committed membership."""
-    queue_message(CLIENT_CHANNEL, "membership.changed", serial, user_id)
+def publish_membership_change(serial: str, change: Literal["member.added", "member.removed"], user_id: UUID) -> None:
+    """Make the user's sockets join or leave the device's room."""
+    queue_message(CLIENT_CHANNEL, change, serial, user_id)
 
 
 def publish_session_revoked(session_id: UUID) -> None:

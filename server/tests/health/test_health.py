@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+import pytest
+
+from relaywatch.health.service import record_heartbeat
+
+
+@pytest.fixture
+def _record_heartbeats(now):
+    record_heartbeat("deadlineLoop", now)
+    record_heartbeat("outbox", now)
+
+
+@pytest.mark.usefixtures("_record_heartbeats")
+def test_health_is_ok_while_both_loops_run(app):
+    response = app.test_client().get("/health")
+
+    assert (response.status_code, response.json["stalled"]) == (200, [])
+
+
+@pytest.mark.usefixtures("_record_heartbeats")
+@pytest.mark.parametrize(("name", "age_sec"), [("deadlineLoop", 31), ("outbox", 61)])
+def test_health_names_a_stalled_loop(app, now, name, age_sec):
+    record_heartbeat(name, now - timedelta(seconds=age_sec))
+
+    response = app.test_client().get("/health")
+
+    assert (response.status_code, response.json["stalled"]) == (503, [name])
+    assert "serverTime" in response.json
+
+
+def test_loop_that_never_ran_is_stalled(app):
+    assert app.test_client().get("/health").json["stalled"] == ["deadlineLoop", "outbox"]
