@@ -1,0 +1,18 @@
+import type { PushMessage } from './push-message';
+
+export interface PushRegistration {
+  token: string;
+  platform: 'ios' | 'android';
+}
+
+/** The operating system's push channel. Each `on` method returns its unsubscribe function. */
+export interface PushGateway {
+  /** Resolves with the token that the system issues. It may never settle without a network. */
+  register(): Promise<PushRegistration>;
+  /** Invalidates the token, so that pushes stop even while the server still holds it. */
+  unregister(): Promise<void>;
+  /** Reports each push that arrives in the foreground. The system presents the others. */
+  onAlarm(handler: (message: PushMessage) => void): () => void;
+  /** Reports that the system has replaced the token that `register` returned. */
+  onTokenChange(handler: () => void): () => void;
+}

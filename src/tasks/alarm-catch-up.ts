@@ -1,0 +1,46 @@
+import type { Adapters } from '@/adapters';
+import type { Device, EventPage } from '@/api';
+import { getAuthorizationHeaders } from '@/api/http-client';
+import { readAlarmSettings } from '@/database/alarm-settings';
+import { createAlarmMessage } from '@/store/alarms/alarm-message';
+import { ACTIVE_ALARMS_QUERY, claimMissedAlarms } from '@/store/alarms/missed-alarms';
+
+/** Android drops notifications that an app posts faster than five a second. */
+const MAX_NOTIFICATION_COUNT = 5;
+
+/** Presents the alarms whose push has not reached this phone. */
+async function presentMissedAlarms(adapters: Adapters): Promise<void> {
+  const { createUuid, database, httpClient, notificationCenter, tokenStore } = adapters;
+  const token = await tokenStore.read();
+  if (token === null || (await notificationCenter.getPermission()) !== 'granted') {
+    return;
+  }
+  const headers = getAuthorizationHeaders(token);
+  const [{ data: page }, { data: devices }] = await Promise.all([
+    httpClient.get<EventPage>('/alarms', { headers, params: ACTIVE_ALARMS_QUERY }),
+    httpClient.get<Device[]>('/devices', { headers }),
+  ]);
+  // The user may have signed out during the requests.
+  if ((await tokenStore.read()) !== token) {
+    return;
+  }
+  const { isSoundOn } = await readAlarmSettings(database);
+  const messages = (await claimMissedAlarms(adapters, page.items))
+    .map((event) =>
+      createAlarmMessage(event, devices.find(({ serial }) => serial === event.deviceId)?.name),
+    )
+    .sort((first, second) => Number(second.sound) - Number(first.sound));
+  for (const message of messages.slice(0, MAX_NOTIFICATION_COUNT).reverse()) {
+    // As a reminder it still sounds if the app has come to the foreground since the claim.
+    await notificationCenter.present({
+      ...message,
+      sound: message.sound && isSoundOn,
+      kind: 'reminder',
+      notificationId: createUuid(),
+    });
+  }
+}
+
+export function defineAlarmCatchUpTask(adapters: Adapters): void {
+  adapters.backgroundTask.define(() => presentMissedAlarms(adapters));
+}
