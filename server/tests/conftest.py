@@ -14,7 +14,7 @@ from relaywatch.config import Settings
 from relaywatch.database import db, get_database_time
 from tests import factories
 
-pytest_plugins = ["tests.stack_fixtures"]
+pytest_plugins = ["tests.stack_fixtures", "tests.web_fixtures"]
 
 hypothesis_settings.register_profile(
     "deterministic", derandomize=True, deadline=None, database=None, suppress_health_check=list(HealthCheck)
@@ -36,7 +36,7 @@ class IsolatedClient(FlaskClient):
 @pytest.fixture(scope="session")
 def migrated_app():
     with create_scratch_database() as database_url:
-        app = create_app(Settings(database_url=database_url, secret_key=secrets.token_hex(32)))
+        app = create_app(Settings(database_url=database_url, secret_key=secrets.token_hex(32), mail_server="127.0.0.1"))
         app.test_client_class = IsolatedClient
         with app.app_context():
             upgrade()

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import type { Channel, Event, ExportEventsApiArg } from '@/api';
+import { getRangeBounds, RETENTION_DAYS, type DateRange } from '@/store/events/date-range';
+
+export type ChannelKey = Pick<Channel, 'kind' | 'index'>;
+
+interface HistorySelection {
+  dateRange: DateRange;
+  type?: Event['type'];
+  channel?: ChannelKey;
+}
+
+export interface HistoryFilterResult {
+  selection: HistorySelection;
+  /** The parameters that the list and the export share. */
+  query: Omit<ExportEventsApiArg, 'timeZone'>;
+  isFiltered: boolean;
+  updateSelection: (changes: Partial<HistorySelection>) => void;
+  clearSelection: () => void;
+}
+
+const DEFAULT_SELECTION: HistorySelection = { dateRange: { dayCount: RETENTION_DAYS } };
+
+export function useHistoryFilter(serial: string, initialChannel?: ChannelKey): HistoryFilterResult {
+  const [selection, setSelection] = useState<HistorySelection>({
+    ...DEFAULT_SELECTION,
+    channel: initialChannel,
+  });
+  const conditions = {
+    type: selection.type,
+    channelKind: selection.channel?.kind,
+    channelIndex: selection.channel?.index,
+    ...getRangeBounds(selection.dateRange, new Date()),
+  };
+  return {
+    selection,
+    query: { serial, ...conditions },
+    isFiltered: Object.values(conditions).some(Boolean),
+    updateSelection: (changes) => setSelection({ ...selection, ...changes }),
+    clearSelection: () => setSelection(DEFAULT_SELECTION),
+  };
+}
