@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Event } from '@/api';
 import { createChannels, createDevice, createEvent, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer, SESSION_TOKEN } from '@/testing/fake-server';
+import { pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
 
 const EVENTS_ROUTE = 'GET /devices/:serial/events';
@@ -18,10 +19,6 @@ const COMMAND: Partial<Event> = {
 
 function renderHistory(server = new FakeServer({ events: [createEvent(), createEvent(COMMAND)] })) {
   return renderApp({ server, route: { name: 'History', params: { serial: SERIAL } } });
-}
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 beforeEach(() => {
@@ -78,7 +75,7 @@ describe('list', () => {
     await renderHistory(server);
     server.handle(EVENTS_ROUTE, () => ({ items: [createEvent()], nextCursor: null }));
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Door – Open')).toBeVisible();
   });
@@ -98,7 +95,7 @@ describe('filters', () => {
   it('filters by type', async () => {
     await renderHistory();
 
-    await pressControl('Commands');
+    await pressButton('Commands');
 
     expect(await screen.findByTestId('event-row')).toHaveTextContent(/Pump 1/);
   });
@@ -109,8 +106,8 @@ describe('filters', () => {
       new FakeServer({ channels, events: [createEvent(), createEvent(COMMAND)] }),
     );
 
-    await pressControl('Channel');
-    await pressControl(/^Door/, 'radio');
+    await pressButton('Channel');
+    await pressControl('radio', /^Door/);
 
     expect(await screen.findByTestId('event-row')).toHaveTextContent(/Door – Open/);
   });
@@ -118,8 +115,8 @@ describe('filters', () => {
   it('starts the last 7 days at local midnight', async () => {
     const { server } = await renderHistory();
 
-    await pressControl('Last 90 days');
-    await pressControl('Last 7 days', 'radio');
+    await pressButton('Last 90 days');
+    await pressControl('radio', 'Last 7 days');
 
     expect(server.getRequests(EVENTS_ROUTE).at(-1)?.query.from).toBe(
       new Date(2027, 0, 2).toISOString(),
@@ -129,10 +126,10 @@ describe('filters', () => {
   it('moves the first day back when the last day is set before it', async () => {
     const { server } = await renderHistory();
 
-    await pressControl('Last 90 days');
-    await pressControl('Choose dates', 'radio');
+    await pressButton('Last 90 days');
+    await pressControl('radio', 'Choose dates');
     fireEvent(screen.getByLabelText('To'), 'change', new Date(2027, 0, 3, 14, 32));
-    await pressControl('Show these dates');
+    await pressButton('Show these dates');
 
     expect(server.getRequests(EVENTS_ROUTE).at(-1)?.query).toMatchObject({
       from: new Date(2027, 0, 3).toISOString(),
@@ -142,9 +139,9 @@ describe('filters', () => {
 
   it('offers to clear filters that match nothing', async () => {
     await renderHistory();
-    await pressControl('Connection');
+    await pressButton('Connection');
 
-    await pressControl('Clear filters');
+    await pressButton('Clear filters');
 
     expect(await screen.findAllByTestId('event-row')).toHaveLength(2);
   });
@@ -153,9 +150,9 @@ describe('filters', () => {
 describe('export', () => {
   it('downloads the current filter with the session token and the time zone', async () => {
     const { adapters } = await renderHistory();
-    await pressControl('Commands');
+    await pressButton('Commands');
 
-    await pressControl('Export as CSV');
+    await pressButton('Export as CSV');
 
     expect(adapters.fileSharer.downloadFile.mock.lastCall?.[0]).toMatchObject({
       url: expect.stringContaining(
@@ -168,7 +165,7 @@ describe('export', () => {
   it('shares the downloaded file', async () => {
     const { adapters } = await renderHistory();
 
-    await pressControl('Export as CSV');
+    await pressButton('Export as CSV');
 
     expect(adapters.fileSharer.shareCsvFile).toHaveBeenCalledWith(
       `file:///cache/${SERIAL}-history.csv`,
@@ -178,7 +175,7 @@ describe('export', () => {
   async function startEndlessExport() {
     const { adapters } = await renderHistory();
     adapters.fileSharer.downloadFile.mockReturnValue(new Promise(() => {}));
-    await pressControl('Export as CSV');
+    await pressButton('Export as CSV');
     return adapters.fileSharer.downloadFile.mock.lastCall![0];
   }
 
@@ -193,7 +190,7 @@ describe('export', () => {
   it('aborts the download on Cancel', async () => {
     const download = await startEndlessExport();
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     expect(download.signal.aborted).toBe(true);
   });
@@ -202,7 +199,7 @@ describe('export', () => {
     const { adapters } = await renderHistory();
     adapters.fileSharer.downloadFile.mockRejectedValue(new Error('connection reset'));
 
-    await pressControl('Export as CSV');
+    await pressButton('Export as CSV');
 
     expect(await screen.findByText('Couldn’t export history')).toBeOnTheScreen();
     expect(adapters.fileSharer.shareCsvFile).not.toHaveBeenCalled();

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Timeline } from '@/api';
 import { createChannel, createDevice, createEvent, SERIAL } from '@/testing/factories';
 import { FakeServer } from '@/testing/fake-server';
+import { pressControl } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/render-with-store';
 
 import { buildBarPath } from './bar-path';
@@ -69,7 +70,7 @@ it('says how much time has no data', async () => {
 it('requests the chosen range', async () => {
   const { server } = await renderSheet();
 
-  await userEvent.press(screen.getByRole('tab', { name: '7 days' }));
+  await pressControl('tab', '7 days');
 
   expect(server.getRequests(TIMELINE_ROUTE).at(-1)?.query).toEqual({
     channelKind: 'out',
