@@ -501,7 +501,7 @@ export type User = {
   displayName: string | null;
   createdAt: string;
 };
-export type Error = {
+export type ErrorBody = {
   code: string;
   message: string;
   fields?: {
