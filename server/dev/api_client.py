@@ -74,6 +74,9 @@ class ApiClient:
         )
         wait_until(lambda: len(self.get_payloads("ready")) > ready_count)
 
+    def emit(self, event_name: str, payload: Any) -> None:
+        self._socket.emit(event_name, payload)
+
     def call(self, event_name: str, payload: Any) -> Any:
         return self._socket.call(event_name, payload, timeout=DEFAULT_TIMEOUT_SEC)
 

@@ -10,6 +10,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql:///relaywatch_dev"
+CONNECT_TIMEOUT_SEC = 10
 
 
 def get_database_url(database_name: str | None = None) -> str:
@@ -19,12 +20,25 @@ def get_database_url(database_name: str | None = None) -> str:
 
 
 def execute_database_statement(template: str, database_name: str) -> None:
-    with psycopg.connect(get_database_url("postgres"), autocommit=True, connect_timeout=10) as connection:
+    with psycopg.connect(
+        get_database_url("postgres"), autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC
+    ) as connection:
         connection.execute(sql.SQL(template).format(sql.Identifier(database_name)))
 
 
 def create_database(database_name: str) -> None:
     execute_database_statement("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'", database_name)
+
+
+def ensure_development_database() -> str:
+    """Return `DATABASE_URL`, after creating its database if it does not exist."""
+    database_url = get_database_url()
+    try:
+        psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SEC).close()
+    except psycopg.OperationalError:
+        # A failed connection has no error code. If the database was not the cause, this fails with the same error.
+        create_database(make_url(database_url).database or "")
+    return database_url
 
 
 @contextmanager

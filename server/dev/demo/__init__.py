@@ -1,0 +1,1 @@
+"""Demo users, sites and history."""

@@ -1,0 +1,1 @@
+"""A web page and a JSON API that operate the simulated modules and show the sinks."""
