@@ -18,6 +18,7 @@ CONNECTION_OPTIONS: dict[str, Any] = {
     "keepalives_idle": 5,
     "keepalives_interval": 2,
     "keepalives_count": 3,
+    "tcp_user_timeout": 11_000,
     "options": "-c tcp_keepalives_idle=5 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=3"
     " -c timezone=UTC -c jit=off",
 }
@@ -28,6 +29,9 @@ ENGINE_OPTIONS = {
     "max_overflow": 5,
     "pool_timeout": 10,
 }
+
+# Frequent statements are constants, because building one takes about as long as running it.
+CURRENT_TIME = select(func.clock_timestamp())
 
 
 class Model(DeclarativeBase):
@@ -48,7 +52,7 @@ db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": Fa
 
 def get_database_time() -> datetime:
     """Return PostgreSQL's clock, which all processes use so that hosts cannot disagree on a deadline."""
-    now: datetime = db.session.execute(select(func.clock_timestamp())).scalar_one()
+    now: datetime = db.session.execute(CURRENT_TIME).scalar_one()
     return now
 
 

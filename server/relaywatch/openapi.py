@@ -11,7 +11,7 @@ from relaywatch.schemas import ErrorSchema
 PUBLIC_TAGS = {"Health", "Auth"}
 ERROR_RESPONSE = {
     "description": "Error",
-    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ApiError"}}},
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorBody"}}},
 }
 SCHEMA_REFERENCE = re.compile(r"(?<=#/components/schemas/)[\w.]+")
 
@@ -24,8 +24,9 @@ def shorten_schema_name(name: str) -> str:
 def process_spec(spec: Any) -> Any:
     spec = json.loads(SCHEMA_REFERENCE.sub(lambda match: shorten_schema_name(match[0]), json.dumps(spec)))
     schemas = {shorten_schema_name(name): schema for name, schema in spec["components"]["schemas"].items()}
-    schemas["ApiError"] = ErrorSchema.model_json_schema()
-    spec["components"]["schemas"] = dict(sorted(schemas.items()))
+    schemas["ErrorBody"] = ErrorSchema.model_json_schema()
+    # Client generators name a type after its title.
+    spec["components"]["schemas"] = {name: schemas[name] | {"title": name} for name in sorted(schemas)}
     spec["components"]["securitySchemes"] = {"session": {"type": "http", "scheme": "bearer"}}
     for operations in spec["paths"].values():
         for operation in operations.values():

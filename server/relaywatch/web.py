@@ -16,6 +16,7 @@ from relaywatch.app import create_app
 from relaywatch.config import load_settings
 from relaywatch.database import db
 from relaywatch.logs import configure_logging
+from relaywatch.open_files import raise_open_file_limit
 from relaywatch.realtime.connections import Connections
 from relaywatch.realtime.dispatcher import Dispatcher
 from relaywatch.realtime.handlers import register_event_handlers
@@ -39,6 +40,7 @@ SOCKET_OPTIONS: dict[str, Any] = {
 def create_web_app(allowed_origins: Sequence[str] = ()) -> Flask:
     """`allowed_origins` may open sockets in addition to the server's own origin."""
     configure_logging()
+    raise_open_file_limit()
     settings = load_settings()
     app = create_app(settings)
     if settings.public_url:

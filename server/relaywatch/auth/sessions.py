@@ -2,13 +2,15 @@
 
 from flask import Request, request
 from flask_login import LoginManager, current_user
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from relaywatch.auth.models import User, UserSession
 from relaywatch.database import db
 from relaywatch.errors import UnauthorizedError
 from relaywatch.hashing import generate_token, hash_token
 from relaywatch.realtime.publisher import publish_session_revoked
+
+SESSION_BY_TOKEN_HASH = select(UserSession).where(UserSession.token_hash == bindparam("token_hash"))
 
 login_manager = LoginManager()
 login_manager.session_protection = None
@@ -33,7 +35,7 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
 
 
 def find_session(token: str) -> UserSession | None:
-    return db.session.scalar(select(UserSession).where(UserSession.token_hash == hash_token(token)))
+    return db.session.scalar(SESSION_BY_TOKEN_HASH, {"token_hash": hash_token(token)})
 
 
 def load_session(http_request: Request) -> UserSession | None:

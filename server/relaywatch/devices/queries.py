@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from datetime import datetime
-from typing import Any
+from typing import Any, Protocol
 
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import joinedload
@@ -59,6 +59,16 @@ PENDING_COMMANDS = (
 )
 
 
+class ReportedState(Protocol):
+    """The columns of `Device` that a report changes."""
+
+    serial: str
+    inputs: int
+    outputs: int
+    last_seen_at: datetime | None
+    state_version: int
+
+
 def list_devices(user: User, now: datetime) -> list[DeviceSchema]:
     return fetch_devices(Membership.user_id == user.id, now)
 
@@ -70,7 +80,7 @@ def get_device(user: User, serial: str, now: datetime) -> DeviceSchema:
     return devices[0]
 
 
-def build_device_state(device: Device, now: datetime) -> DeviceStateSchema:
+def build_device_state(device: Device | ReportedState, now: datetime) -> DeviceStateSchema:
     return DeviceStateSchema(
         serial=device.serial,
         inputs=device.inputs,

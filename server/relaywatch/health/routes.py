@@ -8,15 +8,17 @@ from relaywatch.health.schemas import HealthSchema
 
 blueprint = APIBlueprint("health", __name__)
 
-STALLED_RESPONSE: dict[str, Any] = {
-    "description": "A background loop has stopped",
-    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/HealthSchema"}}},
+ERROR_RESPONSES: dict[int | str, Any] = {
+    503: {
+        "description": "A background loop has stopped",
+        "content": {"application/json": {"schema": {"$ref": "#/components/schemas/HealthSchema"}}},
+    }
 }
 
 
 @blueprint.get("/health")
 @blueprint.output(HealthSchema)
-@blueprint.doc(responses={503: STALLED_RESPONSE})
+@blueprint.doc(responses=ERROR_RESPONSES)
 def get_health() -> tuple[HealthSchema, int]:
     now = get_database_time()
     stalled_loops = service.list_stalled_loops(now)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from relaywatch.auth.models import User
@@ -12,6 +12,19 @@ from relaywatch.devices.models import Device
 from relaywatch.errors import ForbiddenError, NotFoundError
 from relaywatch.members.models import Membership, Role
 from relaywatch.protocol import DeviceMode
+
+LOCK_DEVICES = (
+    select(Device.serial)
+    .where(Device.serial == any_(bindparam("serials", type_=ARRAY(Text))))
+    .order_by(Device.serial)
+    .with_for_update(key_share=True)
+)
+MEMBERSHIP_WITH_DEVICE = (
+    select(Membership)
+    .where(Membership.device_id == bindparam("serial"), Membership.user_id == bindparam("user_id"))
+    .options(joinedload(Membership.device, innerjoin=True))
+    .execution_options(populate_existing=True)
+)
 
 
 class DeviceNotFoundError(NotFoundError):
@@ -33,15 +46,12 @@ def lock_devices(*serials: str) -> None:
     The row lock serialises a write with ingestion and with a concurrent role change. Every caller locks in serial
     order, before any other row, so transactions cannot deadlock.
     """
-    statement = select(Device.serial).where(Device.serial.in_(serials)).order_by(Device.serial)
-    db.session.execute(statement.with_for_update(key_share=True))
+    db.session.execute(LOCK_DEVICES, {"serials": list(serials)})
 
 
 def require_member(user: User, serial: str) -> Membership:
     """Return the membership with its device. A non-member cannot tell whether the serial exists."""
-    membership = db.session.get(
-        Membership, (serial, user.id), options=[joinedload(Membership.device)], populate_existing=True
-    )
+    membership = db.session.scalar(MEMBERSHIP_WITH_DEVICE, {"serial": serial, "user_id": user.id})
     if membership is None:
         raise DeviceNotFoundError
     return membership

@@ -86,7 +86,7 @@ def run_command(payload: object) -> CommandSchema:
     set_log_context(request_id=str(command_request.cmd_id), serial=command_request.serial)
     command = create_command(user, command_request.serial, command_request, get_database_time())
     db.session.commit()
-    return CommandSchema.model_validate(command)
+    return command
 
 
 EVENT_HANDLERS: dict[str, Callable[..., Any]] = {"connect": handle_connect, "command": handle_command}

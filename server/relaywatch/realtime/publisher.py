@@ -1,6 +1,6 @@
 """Messages to the web workers and the gateways, sent by NOTIFY in the transaction of the change that they announce."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from typing import Any, Literal
 from uuid import UUID
 
@@ -9,11 +9,18 @@ from sqlalchemy import event, text
 from sqlalchemy.orm import Session, SessionTransaction
 
 from relaywatch.database import db
+from relaywatch.devices.schemas import DeviceStateSchema
+from relaywatch.realtime.listener import Message
 
 CLIENT_CHANNEL = "relaywatch_clients"
 GATEWAY_CHANNEL = "relaywatch_gateways"
 # NOTIFY accepts 7,999 bytes; the remainder is for the envelope.
 MAX_CHUNK_BYTES = 7900
+# Each line is a channel, a tab and a payload; JSON escapes both separators. psycopg encodes an array far more slowly.
+NOTIFY = text(r"""
+    SELECT pg_notify(split_part(line, E'\t', 1), split_part(line, E'\t', 2))
+    FROM unnest(string_to_array(:lines, E'\n')) AS line
+""")
 
 DeviceEventName = Literal["state", "presence", "channel.updated", "command.update"]
 GatewayMessageName = Literal["command", "config", "netConfig", "partnerState", "reportRequest", "connected"]
@@ -23,6 +30,10 @@ def publish_to_members(serial: str, event_name: DeviceEventName, payload: Any) -
     queue_message(CLIENT_CHANNEL, event_name, serial, payload)
 
 
+def publish_states(states: Iterable[DeviceStateSchema]) -> None:
+    queue_messages(CLIENT_CHANNEL, (("state", state.serial, state) for state in states))
+
+
 def publish_device_updated(serial: str) -> None:
     queue_message(CLIENT_CHANNEL, "device.updated", serial, {"serial": serial})
 
@@ -30,6 +41,10 @@ def publish_device_updated(serial: str) -> None:
 def publish_event(serial: str, event_id: UUID) -> None:
     """Announce a new or changed event. A web worker loads it only if one of its sockets watches the device."""
     queue_message(CLIENT_CHANNEL, "event", serial, event_id)
+
+
+def publish_events(serials_and_ids: Iterable[tuple[str, UUID]]) -> None:
+    queue_messages(CLIENT_CHANNEL, (("event", serial, event_id) for serial, event_id in serials_and_ids))
 
 
 def publish_alarm(serial: str, event_id: UUID) -> None:
@@ -50,7 +65,11 @@ def publish_to_gateways(serial: str, message_name: GatewayMessageName, payload: 
 
 
 def queue_message(channel: str, name: str, key: str, payload: Any) -> None:
-    db.session.info.setdefault("messages", {}).setdefault(channel, []).append(to_json([name, key, payload]))
+    queue_messages(channel, [(name, key, payload)])
+
+
+def queue_messages(channel: str, messages: Iterable[Message]) -> None:
+    db.session.info.setdefault("messages", {}).setdefault(channel, []).extend(map(to_json, messages))
 
 
 def split_messages(messages: list[bytes]) -> Iterator[list[bytes]]:
@@ -62,18 +81,20 @@ def split_messages(messages: list[bytes]) -> Iterator[list[bytes]]:
             chunk, chunk_size = [], 0
         chunk.append(message)
         chunk_size += len(message) + 1
-    yield chunk
+    if chunk:
+        yield chunk
 
 
 @event.listens_for(db.session, "before_commit")
 def send_queued_messages(session: Session) -> None:
-    for channel, messages in session.info.pop("messages", {}).items():
-        # PostgreSQL merges equal payloads of one transaction; the chunk index keeps them distinct.
-        payloads = [f"[{index},[{b','.join(chunk).decode()}]]" for index, chunk in enumerate(split_messages(messages))]
-        session.execute(
-            text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"),
-            {"channel": channel, "payloads": payloads},
-        )
+    # PostgreSQL merges equal payloads of one transaction; the chunk index keeps them distinct.
+    lines = [
+        f"{channel}\t[{index},[{b','.join(chunk).decode()}]]"
+        for channel, messages in session.info.pop("messages", {}).items()
+        for index, chunk in enumerate(split_messages(messages))
+    ]
+    if lines:
+        session.execute(NOTIFY, {"lines": "\n".join(lines)})
 
 
 @event.listens_for(db.session, "after_transaction_end")

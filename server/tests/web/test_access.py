@@ -72,7 +72,8 @@ ROUTES = {
     "GET /devices/{serial}/alarm-rules": (MEMBERS, None),
     "PUT /devices/{serial}/alarm-rules": (OWNERS, [ALARM_RULE]),
     "GET /alarms": (MEMBERS, {"serial": SERIAL}),
-    "POST /alarms/ack": (OPERATORS, {"eventIds": [ALARM_ID]}),
+    # The route skips ids that the caller cannot see.
+    "POST /alarms/ack": (["ok", "ok", 403, "ok", 401], {"eventIds": [ALARM_ID]}),
     "GET /events/{event_id}": (MEMBERS, None),
     "POST /events/{event_id}/ack": (OPERATORS, None),
     "GET /devices/{serial}/events": (MEMBERS, None),
@@ -191,6 +192,8 @@ def test_route_access(app, route, caller, token, path_arguments):
     assert ("ok" if response.status_code < 300 else response.status_code) == outcomes[CALLERS.index(caller)]
     if (caller, response.status_code) == ("viewer", 403):
         assert response.json["message"] == "Monitoring only"
+    if caller in ("non-member", "signed out"):
+        assert SERIAL not in response.text
 
 
 @pytest.mark.parametrize("event_name", SOCKET_EVENTS)
