@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { useClaimDeviceMutation, type DeviceClaim } from '@/api';
+import { useClaimDeviceMutation, type Device, type DeviceClaim } from '@/api';
 import { getErrorMessage, isApiError } from '@/api/errors';
 import { playHaptic } from '@/components/haptics';
 import { deviceClaimSchema } from '@/validation/device-claim';
@@ -17,7 +17,7 @@ interface DeviceClaimForm extends Pick<UseFormReturn<DeviceClaim>, 'control' | '
   isSubmitting: boolean;
   /** A failure that belongs to no field, such as the guess limit. */
   errorMessage: string | undefined;
-  claimedSerial: string | undefined;
+  claimedDevice: Device | undefined;
 }
 
 export function useDeviceClaim(): DeviceClaimForm {
@@ -43,6 +43,6 @@ export function useDeviceClaim(): DeviceClaimForm {
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,
     errorMessage: formState.errors.root?.message,
-    claimedSerial: claimedDevice?.serial,
+    claimedDevice,
   };
 }

@@ -19,16 +19,18 @@ import type { RootScreenProps } from '../routes';
 export function AddDeviceScreen({ navigation }: RootScreenProps<'AddDevice'>): ReactElement {
   useScreenTitle(translate('setup.add.title'));
   const isLive = useIsLive();
-  const { control, setFocus, submitClaim, isDirty, isSubmitting, errorMessage, claimedSerial } =
+  const { control, setFocus, submitClaim, isDirty, isSubmitting, errorMessage, claimedDevice } =
     useDeviceClaim();
-  const discardGuard = useDiscardGuard(isDirty && !claimedSerial);
+  const discardGuard = useDiscardGuard(isDirty && !claimedDevice);
 
   // An effect runs after the render that has lifted the discard guard.
   useEffect(() => {
-    if (claimedSerial) {
-      navigation.replace('WirelessSetup', { serial: claimedSerial, isNewDevice: true });
+    if (claimedDevice?.supportsWirelessSetup) {
+      navigation.replace('WirelessSetup', { serial: claimedDevice.serial, isNewDevice: true });
+    } else if (claimedDevice) {
+      navigation.replace('DeviceDashboard', { serial: claimedDevice.serial });
     }
-  }, [claimedSerial, navigation]);
+  }, [claimedDevice, navigation]);
 
   return (
     <ScrollScreen

@@ -29,7 +29,7 @@ export function ChannelForm({ values, onEdit }: ChannelFormProps): ReactElement 
         field="label"
         value={values.label}
         onEdit={onEdit}
-        readOnly={!isLive}
+        editable={isLive}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => onTextRef.current?.focus()}
@@ -41,7 +41,7 @@ export function ChannelForm({ values, onEdit }: ChannelFormProps): ReactElement 
             field="onText"
             value={values.onText}
             onEdit={onEdit}
-            readOnly={!isLive}
+            editable={isLive}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => offTextRef.current?.focus()}
@@ -53,7 +53,7 @@ export function ChannelForm({ values, onEdit }: ChannelFormProps): ReactElement 
             field="offText"
             value={values.offText}
             onEdit={onEdit}
-            readOnly={!isLive}
+            editable={isLive}
             enterKeyHint="done"
           />
         </View>

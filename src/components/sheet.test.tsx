@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { runAndFlush } from '@/testing/flush';
+import { advanceTime, pressButton } from '@/testing/interactions';
+import { renderWithStore } from '@/testing/render-with-store';
+
+import { Button } from './button';
+import { Sheet } from './sheet';
+import { SHEET_ANIMATION } from './sheet-panel';
+
+jest.useFakeTimers();
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+function SheetOwner({ isDismissible }) {
+  const [title, setTitle] = useState('');
+  return (
+    <>
+      <Button label="Open" onPress={() => setTitle('Pump 1')} />
+      <Sheet
+        isOpen={title !== ''}
+        isDismissible={isDismissible}
+        title={title}
+        onClose={() => setTitle('')}
+      />
+    </>
+  );
+}
+
+async function openSheet({ isDismissible = true } = {}) {
+  await renderWithStore(<SheetOwner isDismissible={isDismissible} />);
+  await pressButton('Open');
+}
+
+function pressHardwareBack() {
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  return runAndFlush(handleBackPress);
+}
+
+it('hides the screen below from screen readers', async () => {
+  await openSheet();
+
+  expect(screen.getByText('Pump 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Open')).toBeNull();
+});
+
+it('closes on the hardware back button', async () => {
+  await openSheet();
+
+  await pressHardwareBack();
+
+  expect(screen.queryByText('Pump 1')).toBeNull();
+  expect(screen.getByText('Open')).toBeOnTheScreen();
+});
+
+it('ignores the hardware back button unless it is dismissible', async () => {
+  await openSheet({ isDismissible: false });
+
+  await pressHardwareBack();
+
+  expect(screen.getByText('Pump 1')).toBeOnTheScreen();
+});
+
+it('keeps its last content until the closing animation ends', async () => {
+  await openSheet();
+  await pressButton('Close');
+  expect(screen.getByText('Pump 1', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  await advanceTime(SHEET_ANIMATION.duration);
+
+  expect(screen.queryByText('Pump 1', { includeHiddenElements: true })).toBeNull();
+});

@@ -1,0 +1,20 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { runAndFlush } from './flush';
+
+export function pressControl(role: string, name: string | RegExp): Promise<void> {
+  return runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function enterText(label: string, text: string): Promise<void> {
+  return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Requires `jest.useFakeTimers()`. */
+export function advanceTime(durationMs: number): Promise<void> {
+  return runAndFlush(() => jest.advanceTimersByTime(durationMs));
+}
