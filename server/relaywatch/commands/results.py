@@ -1,93 +1,124 @@
 """How a command ends: by the device's acknowledgement or by the timeout."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
-from sqlalchemy.orm import joinedload
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, text
 
 from relaywatch.commands.models import IS_PENDING, Command, CommandState
 from relaywatch.commands.schemas import CommandSchema
 from relaywatch.database import db
 from relaywatch.devices.models import Device
-from relaywatch.members.access import lock_devices
+from relaywatch.events.models import CommandResult, Event
 from relaywatch.protocol import ReportFrame, get_channel_value
 from relaywatch.realtime.publisher import publish_event, publish_to_members
 
 COMMAND_TIMEOUT = timedelta(seconds=10)
 EXPIRED_ERROR_CODE = "expired"
 
-SELECT_COMMANDS = select(Command).options(joinedload(Command.event, innerjoin=True), joinedload(Command.user))
+
+@dataclass(slots=True)
+class CommandRow:
+    """An unanswered command. The fields with defaults take its result, which `store_results` writes."""
+
+    cmd_id: UUID
+    serial: str
+    user_id: UUID | None
+    user_name: str | None
+    output_index: int
+    value: bool
+    state: CommandState
+    sent_at: datetime
+    event_id: UUID
+    result: CommandResult = "pending"
+    error_code: str | None = None
+    ack_at: datetime | None = None
+    # Equal to `ack_at`, unless the output already had the requested value.
+    switched_at: datetime | None = None
 
 
-@dataclass
-class Acknowledgement:
-    """A report that carries the cmdId of `command`."""
+SELECT_ROWS = select(
+    Command.cmd_id,
+    Command.serial,
+    Command.user_id,
+    Event.user_name,
+    Command.output_index,
+    Command.value,
+    Command.state,
+    Command.sent_at,
+    Command.event_id,
+).join(Command.event)
+SELECT_UNANSWERED_ROWS = SELECT_ROWS.where(
+    Command.cmd_id == any_(bindparam("cmd_ids", type_=ARRAY(Uuid))),
+    Command.ack_at.is_(None),
+    Command.error_code.is_(None),
+)
+# Locking the command makes PostgreSQL check its state again, in case an acknowledgement or another gateway came first.
+LOCK_OVERDUE_ROWS = (
+    SELECT_ROWS.join(Device, Device.serial == Command.serial)
+    .where(IS_PENDING, Command.sent_at + COMMAND_TIMEOUT <= bindparam("now"))
+    .with_for_update(of=[Device, Command], key_share=True, skip_locked=True)
+)
+UPDATE_RESULTS = text("""
+    WITH new AS (
+        SELECT * FROM json_to_recordset(:commands) AS command (
+            cmd_id uuid, serial text, user_id uuid, state text, event_id uuid, result text, error_code text,
+            sent_at timestamptz, ack_at timestamptz, switched_at timestamptz
+        )
+    ), updated_commands AS (
+        UPDATE commands SET state = new.state, error_code = new.error_code, ack_at = new.ack_at
+        FROM new WHERE commands.cmd_id = new.cmd_id
+    ), updated_events AS (
+        UPDATE events SET command_result = new.result, ack_at = new.ack_at, started_at = new.switched_at
+        FROM new WHERE events.id = new.event_id
+    ), newest_confirmed AS (
+        SELECT DISTINCT ON (serial) * FROM new WHERE ack_at IS NOT NULL ORDER BY serial, ack_at DESC, sent_at DESC
+    )
+    UPDATE devices SET last_operator_id = user_id, last_operated_at = ack_at
+    FROM newest_confirmed WHERE devices.serial = newest_confirmed.serial
+""")
 
-    command: Command
-    report: ReportFrame
-    read_at: datetime
-    previous_outputs: int
 
-    @property
-    def error_code(self) -> str | None:
-        """Why the report does not confirm the command, or None if it does."""
-        reported_value = get_channel_value(self.report.outputs, self.command.output_index)
-        return self.report.error_code or (None if reported_value == self.command.value else "outputMismatch")
-
-
-def load_unanswered_commands(cmd_ids: Collection[UUID]) -> dict[tuple[str, UUID], Command]:
+def load_unanswered_commands(cmd_ids: Collection[UUID]) -> dict[tuple[str, UUID], CommandRow]:
     """Return those of the commands that no report has answered yet, by serial and cmdId."""
     if not cmd_ids:
         return {}
-    statement = SELECT_COMMANDS.where(
-        Command.cmd_id.in_(cmd_ids), Command.ack_at.is_(None), Command.error_code.is_(None)
-    )
-    return {(command.serial, command.cmd_id): command for command in db.session.scalars(statement)}
+    rows = db.session.execute(SELECT_UNANSWERED_ROWS, {"cmd_ids": cmd_ids})
+    return {(row.serial, row.cmd_id): CommandRow(*row) for row in rows}
 
 
-def acknowledge_command(acknowledgement: Acknowledgement, now: datetime) -> None:
-    """Apply the device's answer. A timeout stays one: a late confirmation changes only `ack_at` and History."""
-    command = acknowledgement.command
-    command.error_code = acknowledgement.error_code
+def apply_acknowledgement(
+    command: CommandRow, report: ReportFrame, previous_outputs: int, read_at: datetime, now: datetime
+) -> None:
+    """Set the result from the report that carries the cmdId. A timeout stays one, even if it is confirmed late."""
+    reported_value = get_channel_value(report.outputs, command.output_index)
+    command.error_code = report.error_code or (None if reported_value == command.value else "outputMismatch")
     if command.error_code is None:
-        record_confirmation(acknowledgement)
+        command.ack_at = read_at
+        if get_channel_value(previous_outputs, command.output_index) != command.value:
+            command.switched_at = read_at
+
     is_overdue = command.state == "timeout" or now >= command.sent_at + COMMAND_TIMEOUT
     if is_overdue or command.error_code == EXPIRED_ERROR_CODE:
-        finish_command(command, "timeout")
+        command.state, command.result = "timeout", "late" if command.ack_at else "timeout"
     else:
-        finish_command(command, "failed" if command.error_code else "acked")
-
-
-def record_confirmation(acknowledgement: Acknowledgement) -> None:
-    command, read_at = acknowledgement.command, acknowledgement.read_at
-    command.ack_at = command.event.ack_at = read_at
-    if get_channel_value(acknowledgement.previous_outputs, command.output_index) != command.value:
-        command.event.started_at = read_at
-    db.session.execute(
-        update(Device), [{"serial": command.serial, "last_operator_id": command.user_id, "last_operated_at": read_at}]
-    )
+        command.state = command.result = "acked" if command.ack_at else "failed"
 
 
 def expire_pending_commands(now: datetime) -> None:
-    is_overdue = IS_PENDING & (Command.sent_at <= now - COMMAND_TIMEOUT)
-    serials = db.session.scalars(select(Command.serial).where(is_overdue)).all()
-    if not serials:
-        return
-    lock_devices(*serials)
-    # Read again under the lock: an acknowledgement or another gateway may have come first.
-    for command in db.session.scalars(SELECT_COMMANDS.where(is_overdue, Command.serial.in_(serials))):
-        finish_command(command, "timeout")
+    commands = [CommandRow(*row) for row in db.session.execute(LOCK_OVERDUE_ROWS, {"now": now})]
+    for command in commands:
+        command.state = command.result = "timeout"
+    store_results(commands)
 
 
-def finish_command(command: Command, state: CommandState) -> None:
-    command.state = state
-    command.event.command_result = "late" if state == "timeout" and command.ack_at else state
-    publish_command(command)
-    publish_event(command.serial, command.event_id)
-
-
-def publish_command(command: Command) -> None:
-    publish_to_members(command.serial, "command.update", CommandSchema.model_validate(command))
+def store_results(commands: Sequence[CommandRow]) -> None:
+    """Update the commands, their events and the last operators. The caller holds the device rows' locks."""
+    if commands:
+        db.session.execute(UPDATE_RESULTS, {"commands": to_json(commands).decode()})
+    for command in commands:
+        publish_to_members(command.serial, "command.update", CommandSchema.model_validate(command))
+        publish_event(command.serial, command.event_id)

@@ -15,7 +15,7 @@ blueprint = create_authenticated_blueprint("commands")
 def create_command(serial: str, json_data: CommandRequestSchema) -> CommandSchema:
     command = service.create_command(get_current_user(), serial, json_data, get_database_time())
     db.session.commit()
-    return CommandSchema.model_validate(command)
+    return command
 
 
 @blueprint.get("/devices/<serial:serial>/commands/<uuid:cmd_id>")

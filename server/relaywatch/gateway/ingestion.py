@@ -3,36 +3,28 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Literal
 
 from uuid_utils.compat import uuid7
 
 from relaywatch.alarms.evaluation import evaluate_readings
 from relaywatch.alarms.offline import mark_online_devices
 from relaywatch.channels.models import ChannelKind
-from relaywatch.commands.models import Command
-from relaywatch.commands.results import Acknowledgement, acknowledge_command, load_unanswered_commands
-from relaywatch.devices.models import is_online
-from relaywatch.devices.schemas import DeviceStateSchema
-from relaywatch.events.models import ConnectionChange
+from relaywatch.commands.results import CommandRow, apply_acknowledgement, load_unanswered_commands, store_results
+from relaywatch.devices.queries import build_device_state
+from relaywatch.events.channel_events import ChannelEvent, log_channel_events
+from relaywatch.events.models import ConnectionChange, EventType
 from relaywatch.events.service import log_event
+from relaywatch.gateway.device_rows import DeviceRow, lock_device_rows, update_device_rows
 from relaywatch.gateway.schemas import PartnerStateSchema
-from relaywatch.gateway.statements import (
-    ChannelChange,
-    DeviceRow,
-    insert_change_events,
-    lock_device_rows,
-    update_device_rows,
-)
 from relaywatch.gateway.uploads import Upload, UploadResult
 from relaywatch.net_config.service import confirm_net_config
 from relaywatch.protocol import ReportFrame, get_channel_value, set_channel_value
-from relaywatch.realtime.publisher import publish_device_updated, publish_event, publish_to_gateways, publish_to_members
+from relaywatch.realtime.publisher import publish_device_updated, publish_states, publish_to_gateways
 
 # An older reading is history, and drives no output of the partner.
 PARTNER_STATE_LIFETIME = timedelta(seconds=5)
 
-EVENT_TYPES: dict[ChannelKind, Literal["input", "output"]] = {"in": "input", "out": "output"}
+EVENT_TYPES: dict[ChannelKind, EventType] = {"in": "input", "out": "output"}
 GAP_TEXTS: dict[ConnectionChange, str] = {
     "firstReport": "Device connected",
     "restarted": "Device restarted",
@@ -65,9 +57,9 @@ class IngestionBatch:
         self._commands = load_unanswered_commands(
             [report.cmd_id for upload in uploads for report, _ in upload.reports if report.cmd_id]
         )
-        self._changes: list[ChannelChange] = []
+        self._changes: list[ChannelEvent] = []
         self._readings: dict[str, list[InputReading]] = {}
-        self._acknowledgements: list[Acknowledgement] = []
+        self._answered_commands: list[CommandRow] = []
 
     def apply_upload(self, upload: Upload) -> UploadResult:
         device = self._devices.get(upload.serial)
@@ -117,23 +109,21 @@ class IngestionBatch:
         reading = InputReading(at, report.uptime_ms, report.inputs, follows_gap=gap is not None)
         self._readings.setdefault(device.serial, []).append(reading)
 
-    def _record_acknowledgement(self, device: DeviceRow, command: Command, report: ReportFrame, at: datetime) -> None:
-        acknowledgement = Acknowledgement(command, report, at, previous_outputs=device.outputs)
-        self._acknowledgements.append(acknowledgement)
-        if acknowledgement.error_code is None:
+    def _record_acknowledgement(
+        self, device: DeviceRow, command: CommandRow, report: ReportFrame, at: datetime
+    ) -> None:
+        apply_acknowledgement(command, report, device.outputs, at, self._now)
+        self._answered_commands.append(command)
+        if command.switched_at:
             # The command's own event records this change, so it gets no output event.
             device.outputs = set_channel_value(device.outputs, command.output_index, command.value)
 
     def store_changes(self) -> None:
         update_device_rows(list(self._devices.values()))
-        insert_change_events(self._changes)
+        log_channel_events(self._changes)
         # `state` precedes `command.update`, so a switch that stops being pending already has its new value.
-        for serial in self._readings:
-            publish_to_members(serial, "state", build_state(self._devices[serial], self._now))
-        for acknowledgement in self._acknowledgements:
-            acknowledge_command(acknowledgement, self._now)
-        for change in self._changes:
-            publish_event(change["serial"], change["id"])
+        publish_states(build_device_state(self._devices[serial], self._now) for serial in self._readings)
+        store_results(self._answered_commands)
         if returned_serials := [serial for serial in self._readings if self._devices[serial].is_marked_offline]:
             mark_online_devices(returned_serials, self._now)
         if self._readings:
@@ -149,7 +139,7 @@ def find_gap(device: DeviceRow, boot_id: str, seq: int) -> ConnectionChange | No
     return "reportsLost" if seq > device.last_seq + 1 else None
 
 
-def list_changes(serial: str, kind: ChannelKind, old_mask: int, new_mask: int, at: datetime) -> Iterator[ChannelChange]:
+def list_changes(serial: str, kind: ChannelKind, old_mask: int, new_mask: int, at: datetime) -> Iterator[ChannelEvent]:
     changed_mask = old_mask ^ new_mask
     for index in range(1, changed_mask.bit_length() + 1):
         if get_channel_value(changed_mask, index):
@@ -163,14 +153,3 @@ def list_changes(serial: str, kind: ChannelKind, old_mask: int, new_mask: int, a
                 "value": value,
                 "at": at,
             }
-
-
-def build_state(device: DeviceRow, now: datetime) -> DeviceStateSchema:
-    return DeviceStateSchema(
-        serial=device.serial,
-        inputs=device.inputs,
-        outputs=device.outputs,
-        last_seen_at=device.last_seen_at,
-        online=is_online(device.last_seen_at, now),
-        state_version=device.state_version,
-    )

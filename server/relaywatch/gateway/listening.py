@@ -1,20 +1,12 @@
 """The listening socket and its TLS settings."""
 
 import ipaddress
-import resource
 import socket
 import ssl
 
 from relaywatch.config import Settings
 
 LISTEN_BACKLOG = 4096
-MAX_OPEN_FILES = 60_000
-
-
-def raise_open_file_limit() -> None:
-    """Each device needs a file descriptor, and the usual soft limit is 1,024."""
-    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
-    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, min(hard_limit, MAX_OPEN_FILES)), hard_limit))
 
 
 def create_tls_context(settings: Settings) -> ssl.SSLContext | None:

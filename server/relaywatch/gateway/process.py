@@ -18,10 +18,12 @@ from relaywatch.gateway.clocks import DatabaseClock
 from relaywatch.gateway.connections import ConnectionsBySerial
 from relaywatch.gateway.deadlines import run_deadline_loop
 from relaywatch.gateway.dispatcher import Dispatcher
-from relaywatch.gateway.listening import create_listening_socket, create_tls_context, raise_open_file_limit
+from relaywatch.gateway.listening import create_listening_socket, create_tls_context
 from relaywatch.gateway.server import SocketHandler
+from relaywatch.gateway.transactions import configure_planner
 from relaywatch.gateway.writer import Writer
 from relaywatch.logs import configure_logging
+from relaywatch.open_files import raise_open_file_limit
 from relaywatch.realtime.listener import listen_forever
 from relaywatch.realtime.publisher import GATEWAY_CHANNEL
 
@@ -38,6 +40,7 @@ def run_gateway() -> None:
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         gevent.signal_handler(signal_number, stop_requested.set)
     app = create_app(settings)
+    configure_planner(app)
     raise_open_file_limit()
     tune_garbage_collector()
     listening_socket = create_listening_socket(settings)

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from relaywatch.commands.models import Command
 from relaywatch.commands.schemas import CommandRequestSchema
 from relaywatch.commands.service import create_command
 from relaywatch.database import db, get_database_time
@@ -12,6 +13,6 @@ def build_command_body(**fields):
 
 def submit_command(user, device, now=None, **fields):
     request = CommandRequestSchema.model_validate(build_command_body()).model_copy(update=fields)
-    command = create_command(user, device.serial, request, now or get_database_time())
+    create_command(user, device.serial, request, now or get_database_time())
     db.session.commit()
-    return command
+    return db.session.get(Command, request.cmd_id)

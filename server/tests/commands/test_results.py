@@ -4,6 +4,7 @@ import pytest
 
 from relaywatch.commands.results import expire_pending_commands
 from relaywatch.commands.service import list_unexpired_commands
+from relaywatch.database import db
 from tests import factories
 from tests.commands.command_requests import submit_command
 from tests.gateway.history import list_events
@@ -79,6 +80,7 @@ def test_another_device_cannot_acknowledge_the_command(owner, command, now):
 def test_unanswered_command_times_out_after_10_seconds(command, now, elapsed_sec, expected_state):
     expire_pending_commands(now + timedelta(seconds=elapsed_sec))
 
+    db.session.expire_all()
     assert (command.state, command.event.command_result) == (expected_state, expected_state)
 
 

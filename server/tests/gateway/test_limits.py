@@ -10,9 +10,9 @@ from sqlalchemy import text
 
 from dev.waiting import wait_until
 from relaywatch.database import db
-from relaywatch.gateway.listening import raise_open_file_limit
 from relaywatch.gateway.server import MAX_FRAME_BURST, MAX_SOCKETS_BEFORE_HELLO
 from relaywatch.members.access import lock_devices
+from relaywatch.open_files import raise_open_file_limit
 from relaywatch.protocol import MAX_FRAME_BYTES
 from relaywatch.realtime.publisher import publish_to_gateways
 from tests import factories

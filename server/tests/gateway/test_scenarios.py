@@ -1,6 +1,5 @@
 """Commands and pairing from phone to simulated device, through real web and gateway processes."""
 
-import threading
 import time
 from datetime import timedelta
 
@@ -25,11 +24,6 @@ def build_tap(device):
     """Return the app's request to switch output 1 ON, which expires 8 s after the tap."""
     expires_at = get_database_time() + timedelta(seconds=8)
     return build_command_body(serial=device.serial, expiresAt=expires_at.isoformat())
-
-
-def hold_traffic(proxy):
-    proxy.hold()
-    threading.Timer(TRAFFIC_HOLD_SEC, proxy.release).start()
 
 
 def list_output_values(simulator):
@@ -74,9 +68,14 @@ def test_command_held_between_phone_and_server_never_switches(
 ):
     proxy = create_proxy(stack.get_port("web"))
     simulator, client = start_simulator(device), connect_client(owner, proxy.url)
-    hold_traffic(proxy)
+    tap = build_tap(device)
+    proxy.hold()
+    client.emit("command", tap)
+    time.sleep(TRAFFIC_HOLD_SEC)
 
-    command = client.post(f"/devices/{device.serial}/commands", build_tap(device))
+    proxy.release()
+    # The server has dropped the silent socket by now. After reconnecting, the app repeats the expired request.
+    command = client.post(f"/devices/{device.serial}/commands", tap)
 
     assert command["state"] == "timeout"
     assert list_command_results(device) == ["timeout"]
@@ -88,9 +87,11 @@ def test_command_held_between_server_and_device_never_switches(
 ):
     proxy = create_proxy(stack.get_port("gateway"))
     simulator, client = start_simulator(device, proxy.port), connect_client(owner)
-    hold_traffic(proxy)
-
+    proxy.hold()
     client.call("command", build_tap(device))
+    time.sleep(TRAFFIC_HOLD_SEC)
+
+    proxy.release()
 
     client.wait_for_event("command.update", state="timeout", errorCode=None)
     client.wait_for_event("command.update", errorCode="expired")

@@ -1,17 +1,14 @@
-"""The set-based statements of ingestion. Rows travel as one JSON parameter, which encodes faster than arrays."""
+"""Device rows as ingestion reads and writes them. They travel as JSON, which encodes faster than arrays."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal, TypedDict
 from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import text
 
-from relaywatch.channels.models import ChannelKind
 from relaywatch.database import db
-from relaywatch.events.service import format_channel_text
 
 
 @dataclass(slots=True)
@@ -31,16 +28,6 @@ class DeviceRow:
     confirmed_config_version: int
     net_partner_serial: str | None
     is_marked_offline: bool
-
-
-class ChannelChange(TypedDict):
-    id: UUID
-    serial: str
-    type: Literal["input", "output"]
-    kind: ChannelKind
-    index: int
-    value: bool
-    at: datetime
 
 
 LOCK_DEVICES = text("""
@@ -64,17 +51,6 @@ UPDATE_DEVICES = text("""
     WHERE devices.serial = new.serial
 """)
 
-INSERT_CHANGE_EVENTS = text("""
-    INSERT INTO events (id, at, device_id, type, channel_kind, channel_index, value, label, state_text, text)
-    SELECT change.id, change.at, change.serial, change.type, change.kind, change.index, change.value,
-        label, state_text, format(:text_format, label, state_text)
-    FROM json_to_recordset(:changes) AS change (
-        id uuid, serial text, type text, kind text, index smallint, value boolean, at timestamptz
-    )
-    JOIN channels ON (device_id, channels.kind, channels.index) = (change.serial, change.kind, change.index),
-    LATERAL (SELECT CASE WHEN change.value THEN on_text ELSE off_text END AS state_text) AS state
-""")
-
 
 def lock_device_rows(serials: Collection[str]) -> dict[str, DeviceRow]:
     """Lock and return the rows that no other transaction holds, so that one long transaction stalls no other device."""
@@ -85,10 +61,3 @@ def lock_device_rows(serials: Collection[str]) -> dict[str, DeviceRow]:
 def update_device_rows(rows: Sequence[DeviceRow]) -> None:
     if rows:
         db.session.execute(UPDATE_DEVICES, {"rows": to_json(rows).decode()})
-
-
-def insert_change_events(changes: Sequence[ChannelChange]) -> None:
-    """Insert an event for each change, with the label and the state text that its channel has now."""
-    if changes:
-        parameters = {"changes": to_json(changes).decode(), "text_format": format_channel_text("%1$s", "%2$s")}
-        db.session.execute(INSERT_CHANGE_EVENTS, parameters)
