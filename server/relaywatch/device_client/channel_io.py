@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Literal, Protocol
 from uuid import UUID
 
-ErrorCode = Literal["expired", "noSuchOutput", "moduleUnreachable", "writeRejected"]
+ErrorCode = Literal["expired", "noSuchOutput", "moduleUnreachable", "writeRejected", "notSwitched"]
 WriteCause = Literal["command", "partner", "linkLoss"]
 
 
@@ -38,4 +38,7 @@ class ChannelIo(Protocol):
         """Read the hardware now; never return a cached value."""
 
     async def write_output(self, write: OutputWrite) -> None:
-        """Switch one output once, or fail with "expired" if that cannot finish before the deadline."""
+        """Attempt `write` once, or fail with "expired" if it cannot finish before its deadline.
+
+        Fail only if the output was certainly not switched; in doubt, the client's read-back decides.
+        """

@@ -9,8 +9,7 @@ from relaywatch.device_client.report_buffer import ReportBuffer
 from relaywatch.protocol import get_channel_value
 
 # A module can answer a write before its output status has changed.
-READ_BACK_ATTEMPT_COUNT = 3
-READ_BACK_INTERVAL_SEC = 0.05
+READ_BACK_DELAYS_SEC = (0, 0.05, 0.1)
 
 logger = logging.getLogger(__name__)
 
@@ -50,43 +49,39 @@ class ChannelController:
         """Perform `write` once, and report the resulting state with the command's result, if any."""
         # The lock spans the read-back: a poll in between would report the change without its cmd_id.
         async with self._io_lock:
-            # A hung module could queue the write and execute it after the deadline, so it must answer a read first.
-            if self._has_read_failed and await self._read_and_record() is None:
-                self._store_result(write, "moduleUnreachable")
-                return
-            error_code = await self._write_output(write)
-            # Without a reply the outcome is unknown, so the read-back decides.
-            if error_code in (None, "moduleUnreachable"):
-                await self._read_back(write)
-            else:
-                self._store_result(write, error_code)
+            try:
+                await self._write_output(write)
+            except ChannelIoError as error:
+                logger.warning("write to output %d failed: %s", write.output_index, error)
+                self._store_result(write, error.error_code)
                 await self._read_and_record()
+            else:
+                await self._verify_write(write)
 
-    async def _write_output(self, write: OutputWrite) -> ErrorCode | None:
-        try:
-            await self._channel_io.write_output(write)
-        except ChannelIoError as error:
-            logger.warning("write to output %d failed: %s", write.output_index, error)
-            return error.error_code
+    async def _write_output(self, write: OutputWrite) -> None:
+        # A hung module could queue the write and execute it after the deadline, so it must answer a read first.
+        if self._has_read_failed and await self._read_and_record() is None:
+            raise ChannelIoError("moduleUnreachable", "the module does not answer reads")
+        await self._channel_io.write_output(write)
         logger.info("wrote output %d: value=%s cause=%s", write.output_index, write.value, write.cause)
-        return None
 
-    async def _read_back(self, write: OutputWrite) -> None:
-        for _ in range(READ_BACK_ATTEMPT_COUNT - 1):
+    async def _verify_write(self, write: OutputWrite) -> None:
+        for delay_sec in READ_BACK_DELAYS_SEC:
+            if delay_sec:
+                await asyncio.sleep(delay_sec)
             reading = await self._read_channels()
             if reading is None:
-                break
+                continue
             if get_channel_value(reading.outputs, write.output_index) == write.value:
                 self._store_result(write, None)
                 self.record_reading(reading)
                 return
             self.record_reading(reading)
-            await asyncio.sleep(READ_BACK_INTERVAL_SEC)
-        self._store_result(write, None)
+        logger.warning("output %d did not read back as %s", write.output_index, write.value)
+        self._store_result(write, "moduleUnreachable" if self._has_read_failed else "notSwitched")
         await self._read_and_record()
 
     def _store_result(self, write: OutputWrite, error_code: ErrorCode | None) -> None:
-        """Without an `error_code`, the server compares the reported output with the requested value."""
         if write.cmd_id is not None:
             self._command_results[write.cmd_id] = error_code
 

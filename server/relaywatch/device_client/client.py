@@ -46,8 +46,7 @@ class DeviceClient:
     @property
     def is_synced(self) -> bool:
         """Whether the device is connected and the gateway has acknowledged all its reports."""
-        is_buffer_empty = self.reports.acknowledged_seq == self.reports.last_seq
-        return self.is_connected and is_buffer_empty and not self.channels.is_report_requested
+        return self.is_connected and not self.reports.unacknowledged_count and not self.channels.is_report_requested
 
     async def run(self) -> None:
         """Run until cancelled."""

@@ -19,6 +19,10 @@ class ReportBuffer:
         self._reports: deque[ReportFrame] = deque(maxlen=MAX_BUFFERED_REPORTS)
         self._report_added = asyncio.Event()
 
+    @property
+    def unacknowledged_count(self) -> int:
+        return len(self._reports)
+
     def add_report(self, reading: Reading, cmd_id: UUID | None = None, error_code: ErrorCode | None = None) -> None:
         self.last_seq += 1
         report = ReportFrame(

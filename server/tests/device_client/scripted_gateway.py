@@ -25,7 +25,8 @@ SECRET = "device-secret"
 
 
 class DeviceConnection:
-    def __init__(self, reader, writer):
+    def __init__(self, gateway, reader, writer):
+        self.gateway = gateway
         self.reader = reader
         self.writer = writer
         self.hello = None
@@ -64,7 +65,7 @@ class ScriptedGateway:
         self._unaccepted_connections = asyncio.Queue()
 
     def add_connection(self, reader, writer):
-        self.connections.append(DeviceConnection(reader, writer))
+        self.connections.append(DeviceConnection(self, reader, writer))
         self._unaccepted_connections.put_nowait(self.connections[-1])
 
     async def receive_hello(self):
