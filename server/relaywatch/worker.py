@@ -5,18 +5,22 @@ from typing import Any
 
 import gevent
 from celery import Celery, Task, signals
+from celery.beat import ScheduleEntry, Scheduler
 from celery.schedules import crontab
-from sqlalchemy import func, make_url, select, text
+from sqlalchemy import make_url, text
+from sqlalchemy.exc import SQLAlchemyError
 
 from relaywatch.app import create_app
 from relaywatch.config import load_settings
-from relaywatch.database import CONNECTION_OPTIONS, db
+from relaywatch.database import CONNECTION_OPTIONS, acquire_advisory_lock, db
 from relaywatch.events.tasks import enforce_retention
 from relaywatch.logs import configure_logging
 from relaywatch.notifications.dispatcher import DISPATCHERS, Dispatcher, wait_for_attempts
 from relaywatch.notifications.outbox import WORKER_CHANNEL
 from relaywatch.notifications.tasks import purge_outbox, sweep_outbox
 from relaywatch.realtime.listener import listen_forever
+
+logger = logging.getLogger(__name__)
 
 SWEEP_INTERVAL_SEC = 2
 
@@ -29,6 +33,14 @@ class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in
     def __call__(self, *args: Any, **kwargs: Any) -> Any:
         with flask_app.app_context():
             return self.run(*args, **kwargs)
+
+
+class ReconnectingScheduler(Scheduler):
+    """Celery's scheduler keeps one producer, which never recovers from an outage of the database broker."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Any = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, connection.Producer(auto_declare=False))
 
 
 app = Celery(
@@ -49,8 +61,7 @@ app.conf.update(
     task_ignore_result=True,
     broker_connection_max_retries=None,
     broker_transport_options={"connect_args": CONNECTION_OPTIONS} if uses_database_broker else {},
-    # The default scheduler writes a state file, which this schedule does not need.
-    beat_scheduler="celery.beat:Scheduler",
+    beat_scheduler=ReconnectingScheduler,
     beat_schedule={
         task.name: {"task": task.name, "schedule": schedule}
         for task, schedule in [
@@ -64,8 +75,11 @@ app.conf.update(
 
 
 def run_dispatcher(dispatcher: Dispatcher) -> None:
-    with flask_app.app_context():
-        dispatcher.start_due_attempts()
+    try:
+        with flask_app.app_context():
+            dispatcher.start_due_attempts()
+    except SQLAlchemyError:
+        logger.exception("Claiming %s deliveries failed; the next sweep retries", dispatcher.transport)
 
 
 def wake_dispatchers() -> None:
@@ -97,7 +111,7 @@ def declare_queue(**_: Any) -> None:
     if not uses_database_broker:
         return
     with flask_app.app_context(), app.connection_for_write() as connection:
-        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("celery broker"))))
+        acquire_advisory_lock("celeryBroker")
         connection.SimpleQueue(app.conf.task_default_queue).close()
 
 

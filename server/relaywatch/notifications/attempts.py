@@ -6,11 +6,11 @@ A delivery is marked sent only after the handover, so a worker that dies repeats
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import and_, delete, func, or_, select, update
+from sqlalchemy import and_, delete, or_, select, update
 from uuid_utils.compat import uuid7
 
 from relaywatch.auth.models import User
-from relaywatch.database import db
+from relaywatch.database import acquire_advisory_lock, db
 from relaywatch.events.models import Event
 from relaywatch.members.models import Membership
 from relaywatch.notifications.models import Delivery, PushToken, Transport
@@ -30,6 +30,7 @@ IS_STILL_REQUIRED = or_(
     and_(Delivery.kind != "reminder", Membership.role.is_not(None)),
     and_(Membership.role != "viewer", Event.ack_at.is_(None)),
 )
+IS_ENDED_OUTAGE = and_(Event.connection_change == "offline", Event.cleared_at.is_not(None))
 
 
 class Attempt(NamedTuple):
@@ -41,7 +42,7 @@ class Attempt(NamedTuple):
 def claim_due_deliveries(transport: Transport, limit: int, now: datetime) -> list[Attempt]:
     """Lease up to `limit` deliveries. The caller commits before it sends them."""
     rows = db.session.execute(
-        select(Delivery, PushToken, User.email, IS_STILL_REQUIRED)
+        select(Delivery, PushToken, User.email, IS_STILL_REQUIRED, IS_ENDED_OUTAGE)
         .select_from(Delivery)
         .outerjoin(PushToken, PushToken.session_id == Delivery.session_id)
         .outerjoin(User, User.id == Delivery.user_id)
@@ -54,7 +55,10 @@ def claim_due_deliveries(transport: Transport, limit: int, now: datetime) -> lis
         .with_for_update(of=Delivery, skip_locked=True)
     ).all()
     attempts = []
-    for delivery, token, address, is_required in rows:
+    for delivery, token, address, is_required, is_ended_outage in rows:
+        if is_ended_outage:
+            # A retry can arrive after "Device back online".
+            delivery.message = "Device offline (now back online)"
         delivery.due_at = now + LEASE_DURATION
         destination = token if transport == "push" else address
         attempts.append(Attempt(delivery, destination if is_required else None))
@@ -87,8 +91,7 @@ def lock_member_deliveries(delivery: Delivery) -> list[Delivery]:
 
     Without the lock, two pushes that fail at once would each see the other as pending and neither would add the email.
     """
-    key = f"{delivery.notification_id} {delivery.user_id}"
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key))))
+    acquire_advisory_lock(f"deliveries:{delivery.notification_id}:{delivery.user_id}")
     statement = select(Delivery).filter_by(notification_id=delivery.notification_id, user_id=delivery.user_id)
     return list(db.session.scalars(statement))
 

@@ -1,6 +1,7 @@
 """Sends due deliveries, each in its own greenlet, so that one slow recipient delays no other."""
 
 import logging
+from functools import cache
 
 import gevent
 from flask import current_app
@@ -18,9 +19,9 @@ from relaywatch.notifications.attempts import (
     record_failure,
     record_success,
 )
-from relaywatch.notifications.email import send_alarm_email
+from relaywatch.notifications.email import MAX_CONCURRENT_EMAILS, send_alarm_email
 from relaywatch.notifications.models import Delivery, PushToken, Transport
-from relaywatch.notifications.push import DeadTokenError, GorushSender, PushSender
+from relaywatch.notifications.push import MAX_CONCURRENT_PUSHES, DeadTokenError, GorushSender, PushSender
 from relaywatch.notifications.tokens import delete_push_token
 
 logger = logging.getLogger(__name__)
@@ -54,8 +55,8 @@ class Dispatcher:
                 return
 
 
-# Separate pools keep a stalled mail server from delaying pushes. Mail servers allow few connections from one client.
-DISPATCHERS = [Dispatcher("push", concurrency=250), Dispatcher("email", concurrency=10)]
+# Separate pools keep a stalled mail server from delaying pushes.
+DISPATCHERS = [Dispatcher("push", MAX_CONCURRENT_PUSHES), Dispatcher("email", MAX_CONCURRENT_EMAILS)]
 
 
 def wait_for_attempts() -> None:
@@ -84,18 +85,24 @@ def run_attempt(context: AppContext, attempt: Attempt) -> None:
 def send_delivery(delivery: Delivery, destination: PushToken | str | None) -> None:
     if destination is None:
         raise UndeliverableError("the recipient is no longer subscribed to this notification")
-    if isinstance(destination, str):
+    if isinstance(destination, PushToken):
+        send_push(delivery, destination)
+    else:
         send_alarm_email(delivery, destination)
-        return
-    try:
-        create_push_sender().send_push(delivery, destination)
-    except DeadTokenError as error:
-        delete_push_token(destination.token)
-        raise UndeliverableError(str(error)) from error
 
 
-def create_push_sender() -> PushSender:
+def send_push(delivery: Delivery, token: PushToken) -> None:
     settings = get_settings()
     if settings.push_server_url is None:
         raise UndeliverableError("PUSH_SERVER_URL is not set for the worker")
-    return GorushSender(settings.push_server_url, settings.push_ios_bundle_id)
+    try:
+        get_push_sender(settings.push_server_url, settings.push_ios_bundle_id).send_push(delivery, token)
+    except DeadTokenError as error:
+        delete_push_token(token.token)
+        raise UndeliverableError(str(error)) from error
+
+
+@cache
+def get_push_sender(base_url: str, ios_bundle_id: str) -> PushSender:
+    """All attempts share one sender, and so its open connections."""
+    return GorushSender(base_url, ios_bundle_id)

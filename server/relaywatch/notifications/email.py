@@ -3,6 +3,9 @@
 from relaywatch.mail import send_mail
 from relaywatch.notifications.models import Delivery
 
+# Mail servers allow few connections from one client.
+MAX_CONCURRENT_EMAILS = 10
+
 BODY_TEMPLATE = """\
 {title}
 {message}

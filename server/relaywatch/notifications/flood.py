@@ -6,13 +6,13 @@ The window runs on the server's clock, so the firings that a device uploads afte
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 
 from relaywatch.database import db
-from relaywatch.devices.models import Device
 from relaywatch.events.models import Event
+from relaywatch.members.access import lock_devices
 from relaywatch.notifications.models import FloodWindow
-from relaywatch.notifications.outbox import Notification, enqueue_notifications
+from relaywatch.notifications.outbox import MAX_NOTIFICATIONS_PER_SWEEP, Notification, enqueue_notifications
 
 FLOOD_LIMIT = 3
 FLOOD_WINDOW = timedelta(seconds=60)
@@ -62,12 +62,14 @@ def record_firing(window: FloodWindow, alarm: Event, now: datetime) -> bool:
 
 def enqueue_due_summaries(now: datetime) -> None:
     """Notify the suppressed firings, whether or not their input is still firing."""
+    is_due = and_(FloodWindow.summary_event_id.is_not(None), FloodWindow.notified_at <= now - FLOOD_WINDOW)
+    serials = db.session.scalars(select(FloodWindow.device_id).where(is_due).limit(MAX_NOTIFICATIONS_PER_SWEEP)).all()
+    # SKIP LOCKED could starve a flooding device, whose row is locked most of the time.
+    lock_devices(*serials)
     rows = db.session.execute(
         select(FloodWindow, Event)
-        .join_from(FloodWindow, Device)
         .join(Event, Event.id == FloodWindow.summary_event_id)
-        .where(FloodWindow.summary_event_id.is_not(None), FloodWindow.notified_at <= now - FLOOD_WINDOW)
-        .with_for_update(of=[Device, FloodWindow], key_share=True, skip_locked=True)
+        .where(FloodWindow.device_id.in_(serials), is_due)
     ).all()
     notifications = []
     for window, alarm in rows:

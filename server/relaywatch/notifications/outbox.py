@@ -19,6 +19,8 @@ from relaywatch.notifications.models import Delivery, NotificationKind, PushToke
 from relaywatch.realtime.publisher import queue_message
 
 WORKER_CHANNEL = "relaywatch_workers"
+# Bounds the time for which a sweep holds device locks, and so delays the reports of those devices.
+MAX_NOTIFICATIONS_PER_SWEEP = 200
 
 
 class Notification(NamedTuple):

@@ -4,10 +4,12 @@ import time
 from typing import Any, Protocol
 
 import requests
+from requests.adapters import HTTPAdapter
 
 from relaywatch.notifications.models import Delivery, PushToken
 
 REQUEST_TIMEOUT_SEC = 10
+MAX_CONCURRENT_PUSHES = 250
 # How long the phone system keeps a push for a phone that is offline.
 TIME_TO_LIVE_SEC = 24 * 60 * 60
 
@@ -38,12 +40,14 @@ class GorushSender(PushSender):
     def __init__(self, base_url: str, ios_bundle_id: str) -> None:
         self.url = f"{base_url}/api/push"
         self.ios_bundle_id = ios_bundle_id
+        self.session = requests.Session()
+        self.session.mount(base_url, HTTPAdapter(pool_maxsize=MAX_CONCURRENT_PUSHES))
 
     def send_push(self, delivery: Delivery, token: PushToken) -> None:
         # gorush answers when the slowest item of a request is done, so each push has its own request.
         body = {"notifications": [self.build_item(delivery, token)]}
         try:
-            response = requests.post(self.url, json=body, timeout=REQUEST_TIMEOUT_SEC)
+            response = self.session.post(self.url, json=body, timeout=REQUEST_TIMEOUT_SEC)
             if response.status_code != requests.codes.ok:
                 raise PushError(f"push server answered HTTP {response.status_code}")
             check_result(response.json(), token)

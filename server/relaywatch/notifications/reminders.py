@@ -10,14 +10,12 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from relaywatch.database import db
-from relaywatch.devices.models import Device
 from relaywatch.events.models import IS_ACTIVE_ALARM, Event
+from relaywatch.members.access import lock_devices
 from relaywatch.notifications.models import Reminder
-from relaywatch.notifications.outbox import Notification, enqueue_notifications
+from relaywatch.notifications.outbox import MAX_NOTIFICATIONS_PER_SWEEP, Notification, enqueue_notifications
 
 REMINDER_DELAYS = [timedelta(minutes=5), timedelta(minutes=15), timedelta(minutes=60)]
-# Ingestion waits for the device rows that a sweep has locked, so a sweep takes a bounded number.
-MAX_REMINDERS_PER_SWEEP = 100
 
 
 def schedule_reminders(alarms: Sequence[Event], now: datetime) -> None:
@@ -38,14 +36,12 @@ def schedule_reminders(alarms: Sequence[Event], now: datetime) -> None:
 
 
 def enqueue_due_reminders(now: datetime) -> None:
-    reminders = db.session.scalars(
-        select(Reminder)
-        .join(Device)
-        .where(Reminder.due_at <= now)
-        .order_by(Reminder.due_at)
-        .limit(MAX_REMINDERS_PER_SWEEP)
-        .with_for_update(key_share=True, skip_locked=True)
+    is_due = Reminder.due_at <= now
+    serials = db.session.scalars(
+        select(Reminder.device_id).where(is_due).order_by(Reminder.due_at).limit(MAX_NOTIFICATIONS_PER_SWEEP)
     ).all()
+    lock_devices(*serials)
+    reminders = db.session.scalars(select(Reminder).where(Reminder.device_id.in_(serials), is_due)).all()
     notifications = []
     for reminder in reminders:
         notification = build_notification(reminder)

@@ -2,18 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
-from relaywatch.database import db
+from relaywatch.auth.models import UserSession
+from relaywatch.database import acquire_advisory_lock, db
 from relaywatch.notifications.models import PushToken
 from relaywatch.notifications.outbox import is_push_server_configured
 from relaywatch.notifications.schemas import PushStatusSchema, PushTokenSchema
 
 
 def register_push_token(session_id: UUID, registration: PushTokenSchema) -> None:
+    if db.session.get(UserSession, session_id, with_for_update={"read": True, "of": UserSession}) is None:
+        # A concurrent sign-out has deleted the session.
+        return
     # The lock serialises two sessions that register the same token, of which neither may have a row yet.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(registration.token))))
+    acquire_advisory_lock(f"pushToken:{registration.token}")
     delete_push_token(registration.token)
     columns = registration.model_dump(by_alias=False)
     statement = insert(PushToken).values(session_id=session_id, **columns)

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from dev.mail_sink import MailSink
 from dev.push_sink import PushSink
 from tests.alarms.helpers import InputSource
 
@@ -11,13 +10,6 @@ from tests.alarms.helpers import InputSource
 def push_sink(app, monkeypatch):
     with PushSink() as sink:
         monkeypatch.setattr(app.config["SETTINGS"], "push_server_url", sink.url)
-        yield sink
-
-
-@pytest.fixture
-def mail_sink(app, monkeypatch):
-    with MailSink() as sink:
-        monkeypatch.setattr(app.extensions["mail"], "port", sink.port)
         yield sink
 
 

@@ -3,11 +3,13 @@ from datetime import timedelta
 import pytest
 
 from dev.ports import LOOPBACK_HOST, find_free_port
+from relaywatch.alarms.offline import mark_offline_devices
 from relaywatch.database import db, get_database_time
 from relaywatch.health.service import list_stalled_loops
 from relaywatch.notifications.attempts import LEASE_DURATION, claim_due_deliveries, delete_expired_deliveries
 from relaywatch.notifications.tasks import sweep_outbox
 from tests.alarms.helpers import register_phone, register_token
+from tests.gateway.report_source import ReportSource
 from tests.notifications.helpers import list_deliveries, run_attempts, send_due_deliveries
 
 
@@ -74,7 +76,7 @@ def test_push_that_keeps_failing_causes_one_email_and_is_still_retried(token, pu
     assert (len(push_sink.attempts), len(mail_sink.messages)) == (5, 1)
 
 
-def test_push_fails_for_good_after_an_hour(token, push_sink, now):
+def test_push_fails_permanently_after_an_hour(token, push_sink, now):
     push_sink.is_failing = True
     [delivery] = list_deliveries()
     delivery.created_at = now - timedelta(hours=1)
@@ -83,6 +85,16 @@ def test_push_fails_for_good_after_an_hour(token, push_sink, now):
 
     assert delivery.state == "failed"
     assert "HTTP 503" in delivery.last_error
+
+
+def test_push_server_that_does_not_answer_times_out(token, push_sink, monkeypatch):
+    monkeypatch.setattr("relaywatch.notifications.push.REQUEST_TIMEOUT_SEC", 0.05)
+    push_sink.token_delays_sec[token] = 10
+
+    send_due_deliveries()
+
+    [delivery] = list_deliveries(state="pending")
+    assert "Timeout" in delivery.last_error
 
 
 def test_push_that_waited_through_a_long_worker_outage_is_sent(token, push_sink, now):
@@ -132,6 +144,17 @@ def test_failed_info_push_causes_no_email(source, owner, push_sink, mail_sink):
     send_due_deliveries()
 
     assert (len(push_sink.attempts), mail_sink.messages) == (1, [])
+
+
+def test_offline_push_that_outlasts_the_outage_says_so(owner, device, push_sink, now):
+    register_phone(owner)
+    device.last_seen_at = now - timedelta(minutes=5)
+    mark_offline_devices(now, healthy_since=device.last_seen_at)
+    ReportSource(device, now).store_report()
+
+    send_due_deliveries()
+
+    assert {push.message for push in push_sink.pushes} == {"Device offline (now back online)", "Device back online"}
 
 
 def test_failed_email_is_retried(source, mail_sink):

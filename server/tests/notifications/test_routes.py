@@ -1,8 +1,11 @@
+from functools import partial
+
 import pytest
 
 from tests import factories
 from tests.alarms.helpers import register_phone, register_token
 from tests.notifications.helpers import send_due_deliveries
+from tests.web_fixtures import run_concurrently
 
 
 def run_test_alarm(client):
@@ -20,6 +23,14 @@ def test_registering_the_same_token_again_keeps_it(owner_client, push_sink):
     register_token(owner_client, token=register_token(owner_client))
 
     assert owner_client.get("/me/push-status").json == {"isPushServerConfigured": True, "hasPushToken": True}
+
+
+def test_token_that_several_sessions_register_at_once_belongs_to_one(owner):
+    clients = [factories.create_client(owner) for _ in range(4)]
+
+    run_concurrently([partial(register_token, client, token="shared") for client in clients])
+
+    assert sum(client.get("/me/push-status").json["hasPushToken"] for client in clients) == 1
 
 
 def test_unregistering_affects_only_this_session(owner, owner_client):

@@ -1,8 +1,11 @@
+from functools import partial
+
 import pytest
 
 from relaywatch.members.models import Membership
 from tests import factories
 from tests.alarms.helpers import list_events
+from tests.web_fixtures import get_error, run_concurrently
 
 EMPTY_MAP = [None] * 16
 
@@ -93,7 +96,7 @@ def test_network_pair_makes_members_viewers_until_it_ends(owner_client, device, 
 def test_pairing_with_itself_is_refused(owner_client, device):
     response = save_pairing(owner_client, device, "netPair", partnerSerial=device.serial.lower())
 
-    assert (response.status_code, response.json["code"]) == (422, "selfPairing")
+    assert get_error(response) == (422, "selfPairing")
 
 
 def test_pair_mode_requires_a_partner(owner_client, device):
@@ -107,8 +110,17 @@ def test_partner_that_is_already_paired_is_refused(owner, owner_client, device, 
 
     response = save_pairing(owner_client, device, "netPair", partner)
 
-    assert (response.status_code, response.json["code"]) == (409, "partnerTaken")
+    assert get_error(response) == (409, "partnerTaken")
     assert device.mode == "multi"
+
+
+def test_partner_that_several_devices_choose_at_once_is_paired_once(owner, owner_client, partner):
+    body = {"mode": "netPair", "partnerSerial": partner.serial}
+    urls = [f"/devices/{factories.create_device(owner).serial}/pairing" for _ in range(4)]
+
+    responses = run_concurrently([partial(owner_client.put, url, json=body) for url in urls])
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
 
 def test_device_of_another_user_cannot_be_a_partner(owner_client, device):
