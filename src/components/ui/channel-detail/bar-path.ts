@@ -1,22 +1,28 @@
 import type { Timeline, TimelineBucket } from '@/api';
 
 /** A short pulse in a long range must still be visible. */
-const MIN_VISIBLE_SHARE = 0.12;
+const MIN_BAR_WIDTH = 0.6;
 
-/**
- * The SVG outline of one bar for each bucket.
- * A bar's height is the share of the bucket that `getDurationSec` returns.
- */
+/** An SVG path that fills, of each bucket's width, the share that `getDurationSec` returns. */
 export function buildBarPath(
   { start, end, buckets }: Timeline,
   { width, height }: { width: number; height: number },
   getDurationSec: (bucket: TimelineBucket) => number,
 ): string {
-  const bucketSec = (Date.parse(end) - Date.parse(start)) / 1000 / buckets.length;
-  const steps = buckets.map((bucket, index) => {
-    const share = getDurationSec(bucket) / bucketSec;
-    const barHeight = share === 0 ? 0 : Math.max(share, MIN_VISIBLE_SHARE) * height;
-    return `V${(height - barHeight).toFixed(1)}H${(((index + 1) * width) / buckets.length).toFixed(1)}`;
-  });
-  return `M0 ${height}${steps.join('')}V${height}Z`;
+  const rangeSec = (Date.parse(end) - Date.parse(start)) / 1000;
+  const bucketWidth = width / buckets.length;
+  const durationsSec = buckets.map(getDurationSec);
+
+  function buildBar(durationSec: number, index: number): string {
+    if (durationSec === 0) {
+      return '';
+    }
+    const barWidth = Math.max((durationSec / rangeSec) * width, MIN_BAR_WIDTH);
+    // A partial bar joins its fuller neighbor, so one long period is drawn without gaps.
+    const isRightAligned = (durationsSec[index + 1] ?? 0) > (durationsSec[index - 1] ?? 0);
+    const left = isRightAligned ? (index + 1) * bucketWidth - barWidth : index * bucketWidth;
+    return `M${left.toFixed(2)} 0V${height}H${(left + barWidth).toFixed(2)}V0Z`;
+  }
+
+  return durationsSec.map(buildBar).join('');
 }

@@ -98,14 +98,21 @@ it('shows no totals while the phone is offline', async () => {
   expect(screen.queryByText('9 h 07')).toBeNull();
 });
 
-it('draws each bucket at its share of the height, and a short pulse visibly', () => {
-  const buckets = [21_600, 10_800, 0.1, 0].map((onSec) => ({ onSec, offlineSec: 0, noDataSec: 0 }));
+describe('chart', () => {
+  function buildPath(onDurationsSec: number[]): string {
+    const buckets = onDurationsSec.map((onSec) => ({ onSec, offlineSec: 0, noDataSec: 0 }));
+    return buildBarPath(
+      createTimeline({ buckets }),
+      { width: 20, height: 8 },
+      ({ onSec }) => onSec,
+    );
+  }
 
-  const path = buildBarPath(
-    createTimeline({ buckets }),
-    { width: 40, height: 100 },
-    (bucket) => bucket.onSec,
-  );
+  it('draws a period across two buckets without a gap', () => {
+    expect(buildPath([21_600, 10_800])).toBe('M5.00 0V8H10.00V0ZM10.00 0V8H12.50V0Z');
+  });
 
-  expect(path).toBe('M0 100V0.0H10.0V50.0H20.0V88.0H30.0V100.0H40.0V100Z');
+  it('draws a short pulse visibly', () => {
+    expect(buildPath([0.1, 0])).toBe('M0.00 0V8H0.60V0Z');
+  });
 });

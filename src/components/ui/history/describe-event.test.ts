@@ -17,7 +17,7 @@ it.each<[string, Partial<Event>, string[]]>([
   [
     'an output that changed at the device',
     { type: 'output', channelKind: 'out' },
-    ['Door – Open', 'Output 1', 'changed without a command'],
+    ['Door – Open', 'Output 1', 'no command'],
   ],
   [
     'an unacknowledged alarm',
