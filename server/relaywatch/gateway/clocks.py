@@ -43,7 +43,7 @@ class DeviceClock:
     """Estimates a device's boot time as the smallest `arrival_time - uptime` of the last 10 minutes."""
 
     def __init__(self, uptime_ms: int, arrival_time: float) -> None:
-        self._boot_time = math.inf
+        self.boot_time = math.inf
         self._boot_time_by_minute: dict[float, float] = {}
         self.add_sample(uptime_ms, arrival_time)
 
@@ -55,10 +55,7 @@ class DeviceClock:
             # Old samples leave the window, so that the estimate follows a drifting device clock.
             while (oldest_minute := min(self._boot_time_by_minute)) < minute - DEVICE_CLOCK_WINDOW_MINUTES:
                 del self._boot_time_by_minute[oldest_minute]
-            self._boot_time = min(self._boot_time_by_minute.values())
-
-    def to_monotonic_time(self, uptime_ms: int) -> float:
-        return self._boot_time + uptime_ms / 1000
+            self.boot_time = min(self._boot_time_by_minute.values())
 
     def to_uptime_ms(self, monotonic_time: float) -> int:
-        return math.floor((monotonic_time - self._boot_time) * 1000)
+        return math.floor((monotonic_time - self.boot_time) * 1000)

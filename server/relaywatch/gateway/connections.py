@@ -1,6 +1,7 @@
 """Authenticated connections, and the ways in which the gateway ends one."""
 
 import logging
+import time
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
@@ -10,6 +11,9 @@ from relaywatch.protocol import ErrorFrame
 
 logger = logging.getLogger(__name__)
 
+IDLE_TIMEOUT_SEC = 120
+
+IDLE_TIMEOUT = ErrorFrame(code="idleTimeout", message=f"no frame has arrived for {IDLE_TIMEOUT_SEC} s")
 UNAUTHORIZED = ErrorFrame(code="unauthorized", message="serial and secret do not match a provisioned device")
 REPLACED = ErrorFrame(code="replaced", message="a newer connection has authenticated with this serial")
 UNAVAILABLE = ErrorFrame(code="unavailable", message="the server cannot store data now; reconnect later")
@@ -22,11 +26,13 @@ class Connection:
     boot_id: str
     clock: DeviceClock
     id: UUID = field(default_factory=uuid4)
+    last_frame_time: float = field(default_factory=time.monotonic)
     # The netConfigId that `welcome` echoed, until the first stored report has confirmed it.
     net_config_id: UUID | None = None
     # The values of the newest `config` frame that was sent.
     config_version: int = 0
     partner_serial: str | None = None
+    acknowledged_config_version: int | None = None
     # Set when reports could not be stored. Later ones must not be stored either, because `reportAck` is cumulative.
     has_lost_reports: bool = False
 
@@ -37,3 +43,16 @@ class Connection:
 
 
 ConnectionsBySerial = dict[str, Connection]
+
+
+def close_idle_connections(connections: ConnectionsBySerial, monotonic_time: float) -> None:
+    """A periodic sweep costs far less than a timer for each read."""
+    for connection in list(connections.values()):
+        if monotonic_time - connection.last_frame_time > IDLE_TIMEOUT_SEC:
+            connection.abort(IDLE_TIMEOUT)
+
+
+def run_idle_sweep(connections: ConnectionsBySerial) -> None:
+    while True:
+        time.sleep(IDLE_TIMEOUT_SEC / 4)
+        close_idle_connections(connections, time.monotonic())

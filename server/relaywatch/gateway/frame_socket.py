@@ -12,6 +12,7 @@ from relaywatch.protocol import MAX_FRAME_BYTES, DeviceFrame, FrameError, Server
 # A whole TLS record, so that no decrypted bytes remain in OpenSSL's buffer, where the event loop cannot see them.
 RECEIVE_BYTES = 16 * 1024
 SEND_BUFFER_BYTES = 64 * 1024
+READ_EVENT = 1
 
 
 class FrameSocket:
@@ -26,20 +27,20 @@ class FrameSocket:
         tcp_socket.setblocking(False)
         self.is_open = True
         self._socket = tcp_socket
-        self._read_watcher = gevent.get_hub().loop.io(tcp_socket.fileno(), 1)
+        self._read_watcher = gevent.get_hub().loop.io(tcp_socket.fileno(), READ_EVENT)
         self._buffer = b""
 
-    def receive_frame(self, timeout_sec: float | None = None) -> DeviceFrame:
-        """Raises FrameError, TimeoutError after `timeout_sec` without data, or another OSError."""
+    def receive_frame(self) -> DeviceFrame:
+        """Raises FrameError, or OSError when the connection has ended."""
         while b"\n" not in self._buffer:
             if len(self._buffer) >= MAX_FRAME_BYTES:
                 raise FrameError(f"frame must be at most {MAX_FRAME_BYTES} bytes")
-            self._buffer += self._receive_bytes(timeout_sec)
+            self._buffer += self._receive_bytes()
         line, newline, self._buffer = self._buffer.partition(b"\n")
         return parse_device_frame(line + newline)
 
-    def _receive_bytes(self, timeout_sec: float | None) -> bytes:
-        gevent.socket.wait(self._read_watcher, timeout_sec)
+    def _receive_bytes(self) -> bytes:
+        gevent.socket.wait(self._read_watcher)
         try:
             data = self._socket.recv(RECEIVE_BYTES)
         except (BlockingIOError, ssl.SSLWantReadError):

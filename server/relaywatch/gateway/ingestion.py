@@ -21,6 +21,7 @@ from relaywatch.net_config.service import confirm_net_config
 from relaywatch.protocol import ReportFrame, get_channel_value, set_channel_value
 from relaywatch.realtime.publisher import publish_device_updated, publish_states, publish_to_gateways
 
+MILLISECOND = timedelta(milliseconds=1)
 # An older reading is history, and drives no output of the partner.
 PARTNER_STATE_LIFETIME = timedelta(seconds=5)
 
@@ -55,7 +56,7 @@ class IngestionBatch:
         self._now = now
         self._devices = lock_device_rows([upload.serial for upload in uploads])
         self._commands = load_unanswered_commands(
-            [report.cmd_id for upload in uploads for report, _ in upload.reports if report.cmd_id]
+            [report.cmd_id for upload in uploads for report in upload.reports if report.cmd_id]
         )
         self._changes: list[ChannelEvent] = []
         self._readings: dict[str, list[InputReading]] = {}
@@ -72,22 +73,23 @@ class IngestionBatch:
             publish_device_updated(device.serial)
         if upload.net_config_id and upload.reports:
             confirm_net_config(device.serial, upload.net_config_id, self._now)
-        for report, read_at in upload.reports:
+        for report in upload.reports:
             if report.seq > device.last_seq or upload.boot_id != device.boot_id:
-                self._apply_report(device, upload.boot_id, report, read_at)
+                self._apply_report(device, upload, report)
         return "stored"
 
-    def _apply_report(self, device: DeviceRow, boot_id: str, report: ReportFrame, read_at: datetime) -> None:
+    def _apply_report(self, device: DeviceRow, upload: Upload, report: ReportFrame) -> None:
+        read_at = upload.booted_at + report.uptime_ms * MILLISECOND
         # A better estimate of the device's clock moves times back, and must not reorder its history.
         at = max(read_at, device.last_seen_at or read_at)
         if device.is_claimed:
-            self._record_history(device, find_gap(device, boot_id, report.seq), report, at)
+            self._record_history(device, find_gap(device, upload.boot_id, report.seq), report, at)
         if device.net_partner_serial and self._now - at < PARTNER_STATE_LIFETIME:
             state = PartnerStateSchema(
                 serial=device.serial, inputs=report.inputs, expires_at=at + PARTNER_STATE_LIFETIME
             )
             publish_to_gateways(device.net_partner_serial, "partnerState", state)
-        device.boot_id, device.last_seq = boot_id, report.seq
+        device.boot_id, device.last_seq = upload.boot_id, report.seq
         device.inputs, device.outputs, device.last_seen_at = report.inputs, report.outputs, at
         device.state_version += 1
 

@@ -15,7 +15,7 @@ from relaywatch.config import load_settings
 from relaywatch.database import db
 from relaywatch.gateway.authentication import Authenticator
 from relaywatch.gateway.clocks import DatabaseClock
-from relaywatch.gateway.connections import ConnectionsBySerial
+from relaywatch.gateway.connections import ConnectionsBySerial, run_idle_sweep
 from relaywatch.gateway.deadlines import run_deadline_loop
 from relaywatch.gateway.dispatcher import Dispatcher
 from relaywatch.gateway.listening import create_listening_socket, create_tls_context
@@ -43,7 +43,6 @@ def run_gateway() -> None:
     configure_planner(app)
     raise_open_file_limit()
     tune_garbage_collector()
-    listening_socket = create_listening_socket(settings)
 
     clock = DatabaseClock()
     while not try_synchronize_clock(app, clock):
@@ -54,13 +53,15 @@ def run_gateway() -> None:
     dispatcher = Dispatcher(app, connections, clock)
     authenticator = Authenticator(app, connections, clock, dispatcher)
     writer = Writer(app, clock)
-    handler = SocketHandler(connections, clock, authenticator, writer, tls_context)
-    server = StreamServer(listening_socket, handler.handle_socket)
+    handler = SocketHandler(connections, authenticator, writer, tls_context)
+    # Listening starts only now: a `hello` that waited in the backlog would make buffered reports seem newer.
+    server = StreamServer(create_listening_socket(settings), handler.handle_socket)
 
     writer_greenlet = gevent.spawn(writer.run)
     gevent.spawn(authenticator.run)
     gevent.spawn(run_listener, app, dispatcher)
     gevent.spawn(run_deadline_loop, app, clock)
+    gevent.spawn(run_idle_sweep, connections)
     server.start()
     logger.info("Listening on %s:%d, TLS %s", settings.gateway_host, server.server_port, "on" if tls_context else "off")
 

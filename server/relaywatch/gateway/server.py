@@ -9,7 +9,7 @@ from contextlib import closing
 import gevent
 
 from relaywatch.gateway.authentication import Authenticator
-from relaywatch.gateway.clocks import DatabaseClock, DeviceClock
+from relaywatch.gateway.clocks import DeviceClock
 from relaywatch.gateway.connections import Connection, ConnectionsBySerial
 from relaywatch.gateway.frame_socket import FrameSocket
 from relaywatch.gateway.throttle import TokenBucket
@@ -19,7 +19,6 @@ from relaywatch.protocol import ConfigAckFrame, ErrorFrame, FrameError, HelloFra
 logger = logging.getLogger(__name__)
 
 HELLO_TIMEOUT_SEC = 10
-IDLE_TIMEOUT_SEC = 120
 MAX_SOCKETS_BEFORE_HELLO = 2000
 MAX_FRAMES_PER_SEC = 200
 # Twice the report buffer that a device must have, so a resend after a reconnect is not slowed down.
@@ -35,13 +34,11 @@ class SocketHandler:
     def __init__(
         self,
         connections: ConnectionsBySerial,
-        clock: DatabaseClock,
         authenticator: Authenticator,
         writer: Writer,
         tls_context: ssl.SSLContext | None,
     ) -> None:
         self._connections = connections
-        self._clock = clock
         self._authenticator = authenticator
         self._writer = writer
         self._tls_context = tls_context
@@ -103,12 +100,11 @@ class SocketHandler:
         """While this greenlet waits for a token or for the writer, TCP makes the device wait too."""
         token_bucket = TokenBucket(MAX_FRAMES_PER_SEC, MAX_FRAME_BURST)
         while connection.socket.is_open:
-            frame = connection.socket.receive_frame(IDLE_TIMEOUT_SEC)
-            arrival_time = time.monotonic()
+            frame = connection.socket.receive_frame()
+            arrival_time = connection.last_frame_time = time.monotonic()
             if isinstance(frame, ReportFrame):
                 connection.clock.add_sample(frame.uptime_ms, arrival_time)
-                read_at = self._clock.to_datetime(connection.clock.to_monotonic_time(frame.uptime_ms))
-                self._writer.add_report(connection, frame, read_at)
+                self._writer.add_report(connection, frame)
             elif isinstance(frame, ConfigAckFrame):
                 self._writer.add_config_ack(connection, frame)
             else:

@@ -5,9 +5,6 @@ from uuid import UUID
 
 from relaywatch.protocol import ReportFrame
 
-# A report and the time of its reading on PostgreSQL's clock.
-TimedReport = tuple[ReportFrame, datetime]
-
 # "locked": another transaction holds the device's row; try again. "replaced": the device has a newer connection.
 UploadResult = Literal["stored", "locked", "replaced"]
 
@@ -19,7 +16,9 @@ class Upload:
     serial: str
     connection_id: UUID
     boot_id: str
-    reports: list[TimedReport] = field(default_factory=list)
+    # When the device's uptime was 0, on PostgreSQL's clock.
+    booted_at: datetime
+    reports: list[ReportFrame] = field(default_factory=list)
     # The version in the newest `configAck`.
     config_version: int | None = None
     # The network change that these reports confirm.

@@ -1,7 +1,6 @@
 """The one greenlet that stores reports: each batch is whatever arrived while the previous one was being stored."""
 
 import logging
-from datetime import datetime
 
 import gevent
 from flask import Flask
@@ -21,62 +20,59 @@ MAX_QUEUED_REPORTS = 5000
 DATABASE_RETRY_DELAY_SEC = 0.5
 LOCK_RETRY_DELAY_SEC = 0.005
 
-Batch = list[tuple[Connection, Upload]]
+Batch = list[tuple[Connection, list[ReportFrame]]]
 
 
 class Writer:
     def __init__(self, app: Flask, clock: DatabaseClock) -> None:
         self._app = app
         self._clock = clock
-        self._queue: dict[Connection, Upload] = {}
+        self._queue: dict[Connection, list[ReportFrame]] = {}
         self._report_count = 0
-        self._has_uploads = Event()
+        self._has_new_frames = Event()
         self._has_capacity = Event()
         self._is_draining = False
 
-    def add_report(self, connection: Connection, frame: ReportFrame, read_at: datetime) -> None:
+    def add_report(self, connection: Connection, frame: ReportFrame) -> None:
         """Wait while the queue is full, so that overload slows devices down and memory does not grow."""
         while self._report_count >= MAX_QUEUED_REPORTS or self._is_draining:
             self._has_capacity.clear()
             self._has_capacity.wait()
-        self._get_upload(connection).reports.append((frame, read_at))
+        self._queue.setdefault(connection, []).append(frame)
         self._report_count += 1
+        self._has_new_frames.set()
 
     def add_config_ack(self, connection: Connection, frame: ConfigAckFrame) -> None:
-        self._get_upload(connection).config_version = frame.config_version
-
-    def _get_upload(self, connection: Connection) -> Upload:
-        if connection not in self._queue:
-            self._queue[connection] = Upload(connection.serial, connection.id, connection.boot_id)
-            self._has_uploads.set()
-        return self._queue[connection]
+        connection.acknowledged_config_version = frame.config_version
+        self._queue.setdefault(connection, [])
+        self._has_new_frames.set()
 
     def start_draining(self) -> None:
         """Accept no further report, and make `run` return when the queued ones are stored and acknowledged."""
         self._is_draining = True
-        self._has_uploads.set()
+        self._has_new_frames.set()
 
     def run(self) -> None:
         while self._queue or not self._is_draining:
-            # Uploads that are queued while the event is clear are waiting for a locked row.
-            self._has_uploads.wait(LOCK_RETRY_DELAY_SEC if self._queue else None)
+            # Reports that are queued while the event is clear are waiting for a locked row.
+            self._has_new_frames.wait(LOCK_RETRY_DELAY_SEC if self._queue else None)
             if batch := self._take_batch():
                 self._write_batch(batch)
 
     def _take_batch(self) -> Batch:
-        batch = [(connection, upload) for connection, upload in self._queue.items() if not connection.has_lost_reports]
-        for connection, upload in batch:
-            upload.net_config_id = connection.net_config_id
+        batch = [
+            (connection, reports) for connection, reports in self._queue.items() if not connection.has_lost_reports
+        ]
         self._queue = {}
         self._report_count = 0
-        self._has_uploads.clear()
+        self._has_new_frames.clear()
         self._has_capacity.set()
         return batch
 
     def _write_batch(self, batch: Batch) -> None:
         """Halve a batch that fails, until the one upload that causes the failure is alone."""
         try:
-            results = self._commit_uploads([upload for _, upload in batch])
+            results = self._commit_uploads([self._build_upload(connection, reports) for connection, reports in batch])
         except Exception:
             if len(batch) == 1:
                 connection = batch[0][0]
@@ -87,8 +83,8 @@ class Writer:
                 self._write_batch(batch[: len(batch) // 2])
                 self._write_batch(batch[len(batch) // 2 :])
         else:
-            for (connection, upload), result in zip(batch, results, strict=True):
-                self._handle_result(connection, upload, result)
+            for (connection, reports), result in zip(batch, results, strict=True):
+                self._handle_result(connection, reports, result)
 
     def _commit_uploads(self, uploads: list[Upload]) -> list[UploadResult]:
         """Retry until PostgreSQL answers. If a commit succeeded unnoticed, the retry skips its reports by `seq`."""
@@ -100,18 +96,24 @@ class Writer:
                 logger.warning("Storing the reports of %d devices failed; retrying: %s", len(uploads), error.orig)
                 gevent.sleep(DATABASE_RETRY_DELAY_SEC)
 
-    def _handle_result(self, connection: Connection, upload: Upload, result: UploadResult) -> None:
+    def _build_upload(self, connection: Connection, reports: list[ReportFrame]) -> Upload:
+        """Reports are dated only now, so that the fresh one after a delayed `hello` corrects the buffered ones too."""
+        return Upload(
+            serial=connection.serial,
+            connection_id=connection.id,
+            boot_id=connection.boot_id,
+            booted_at=self._clock.to_datetime(connection.clock.boot_time),
+            reports=reports,
+            config_version=connection.acknowledged_config_version,
+            net_config_id=connection.net_config_id,
+        )
+
+    def _handle_result(self, connection: Connection, reports: list[ReportFrame], result: UploadResult) -> None:
         if result == "replaced":
             connection.abort(REPLACED)
         elif result == "locked":
-            self._requeue_upload(connection, upload)
-        elif upload.reports:
+            self._queue[connection] = reports + self._queue.get(connection, [])
+            self._report_count += len(reports)
+        elif reports:
             connection.net_config_id = None
-            connection.socket.send_frame(ReportAckFrame(seq=upload.reports[-1][0].seq))
-
-    def _requeue_upload(self, connection: Connection, upload: Upload) -> None:
-        self._report_count += len(upload.reports)
-        if newer_upload := self._queue.get(connection):
-            upload.reports += newer_upload.reports
-            upload.config_version = newer_upload.config_version or upload.config_version
-        self._queue[connection] = upload
+            connection.socket.send_frame(ReportAckFrame(seq=reports[-1].seq))

@@ -1,5 +1,6 @@
 """Passes reports to ingestion in the test's own process."""
 
+from datetime import timedelta
 from uuid import uuid4
 
 from flask import current_app
@@ -25,6 +26,7 @@ class ReportSource:
     def __init__(self, device, now):
         self.device = device
         self.now = now
+        self.booted_at = now - timedelta(days=1)
         self.seq = 0
         self.boot_id = device.boot_id = "boot-1"
         self.connection_id = device.connection_id = uuid4()
@@ -32,11 +34,12 @@ class ReportSource:
 
     def build_report(self, at=None, **fields):
         self.seq += 1
-        defaults = {"seq": self.seq, "uptime_ms": self.seq, "inputs": 0, "outputs": 0}
-        return ReportFrame(**defaults | fields), at or self.now
+        uptime_ms = ((at or self.now) - self.booted_at) // timedelta(milliseconds=1)
+        defaults = {"seq": self.seq, "uptime_ms": uptime_ms, "inputs": 0, "outputs": 0}
+        return ReportFrame(**defaults | fields)
 
     def build_upload(self, *reports, **fields):
-        return Upload(self.device.serial, self.connection_id, self.boot_id, list(reports), **fields)
+        return Upload(self.device.serial, self.connection_id, self.boot_id, self.booted_at, list(reports), **fields)
 
     def store_upload(self, *reports, **fields):
         return commit_uploads([self.build_upload(*reports, **fields)], self.now)[0]
