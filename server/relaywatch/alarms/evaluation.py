@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import select, text, update
+from sqlalchemy import any_, bindparam, func, select, text, update
 
 from relaywatch.alarms.evaluator import Reading, Rule, RuleState, Transition, evaluate_reading, get_debounce_end
 from relaywatch.alarms.models import AlarmRule
@@ -38,6 +38,14 @@ UPDATE_RULE_STATES = text("""
     )
     WHERE device_id = serial AND alarm_rules.input_index = states.input_index
 """)
+
+DUE_SERIALS = select(AlarmRule.device_id).where(AlarmRule.report_due_at <= bindparam("now")).scalar_subquery()
+# With IN instead of the array, PostgreSQL may scan all devices and look up the rules of each.
+LOCK_DEVICES_WITH_DUE_REPORT = (
+    select(Device.serial)
+    .where(Device.serial == any_(func.array(DUE_SERIALS)), Device.last_seen_at > bindparam("seen_after"))
+    .with_for_update(key_share=True, skip_locked=True)
+)
 
 
 def evaluate_readings(readings_by_serial: Mapping[str, Sequence[Reading]], now: datetime) -> None:
@@ -92,18 +100,12 @@ def request_debounce_reports(now: datetime) -> None:
 
     The request repeats until a report ends the debounce. An offline device is not asked, as it reports on its return.
     """
-    is_due = AlarmRule.report_due_at <= now
-    serials = db.session.scalars(
-        select(Device.serial)
-        .where(Device.serial.in_(select(AlarmRule.device_id).where(is_due)))
-        .where(Device.last_seen_at > now - OFFLINE_TIMEOUT)
-        .with_for_update(key_share=True, skip_locked=True)
-    ).all()
+    serials = db.session.scalars(LOCK_DEVICES_WITH_DUE_REPORT, {"now": now, "seen_after": now - OFFLINE_TIMEOUT}).all()
     if not serials:
         return
     db.session.execute(
         update(AlarmRule)
-        .where(AlarmRule.device_id.in_(serials), is_due)
+        .where(AlarmRule.device_id.in_(serials), AlarmRule.report_due_at <= now)
         .values(report_due_at=now + REPORT_REQUEST_INTERVAL)
     )
     for serial in serials:
