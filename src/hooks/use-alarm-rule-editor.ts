@@ -2,13 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
+import { api, useUpdateAlarmRulesMutation } from '@/api';
+import { translate } from '@/lang';
 import {
   alarmRuleFormSchema,
   type AlarmRuleFormInput,
   type AlarmRuleFormOutput,
 } from '@/validation/alarm-rule';
 
-import { useSaveAlarmRule, type InputRule } from './use-alarm-rules';
+import type { InputRule } from './use-alarm-rules';
+import { useMutationFeedback } from './use-mutation-feedback';
+import { useAppDispatch } from './use-store';
 
 export type AlarmRuleControl = Control<AlarmRuleFormInput, unknown, AlarmRuleFormOutput>;
 
@@ -16,20 +20,18 @@ export interface AlarmRuleEditor {
   /** The input being edited, with its rule as last saved. Null while the editor is closed. */
   target: InputRule | null;
   control: AlarmRuleControl;
-  isSaving: boolean;
-  isConfirmingDiscard: boolean;
+  isDirty: boolean;
+  isSubmitting: boolean;
   openEditor: (target: InputRule) => void;
-  saveRule: () => Promise<void>;
-  /** Asks first if there are unsaved changes. */
-  requestClose: () => void;
   closeEditor: () => void;
-  resumeEditing: () => void;
+  submitRule: () => Promise<void>;
 }
 
 export function useAlarmRuleEditor(serial: string): AlarmRuleEditor {
-  const saveAlarmRule = useSaveAlarmRule(serial);
+  const dispatch = useAppDispatch();
+  const reportOutcome = useMutationFeedback();
+  const [updateAlarmRules] = useUpdateAlarmRulesMutation();
   const [target, setTarget] = useState<InputRule | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {
     control,
     handleSubmit,
@@ -43,26 +45,30 @@ export function useAlarmRuleEditor(serial: string): AlarmRuleEditor {
     setTarget(inputRule);
   }
 
-  function closeEditor(): void {
-    setTarget(null);
-    setIsConfirmingDiscard(false);
-  }
-
-  const saveRule = handleSubmit(async (values) => {
-    if (target && (await saveAlarmRule({ inputIndex: target.channel.index, ...values }))) {
-      closeEditor();
+  async function saveRule(values: AlarmRuleFormOutput): Promise<void> {
+    if (!target) {
+      return;
     }
-  });
+    const rule = { inputIndex: target.channel.index, ...values };
+    const request = updateAlarmRules({ serial, alarmRuleUpdateList: [rule] });
+    await reportOutcome(request, {
+      success: translate('alarms.rules.saved', { label: target.channel.label }),
+      failure: translate('alarms.rules.saveFailed'),
+    });
+    const { data: rules } = await request;
+    if (rules) {
+      dispatch(api.util.updateQueryData('listAlarmRules', { serial }, () => rules));
+      setTarget(null);
+    }
+  }
 
   return {
     target,
     control,
-    isSaving: isSubmitting,
-    isConfirmingDiscard,
+    isDirty,
+    isSubmitting,
     openEditor,
-    saveRule,
-    requestClose: isDirty ? () => setIsConfirmingDiscard(true) : closeEditor,
-    closeEditor,
-    resumeEditing: () => setIsConfirmingDiscard(false),
+    closeEditor: () => setTarget(null),
+    submitRule: handleSubmit(saveRule),
   };
 }

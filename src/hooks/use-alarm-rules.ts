@@ -1,18 +1,6 @@
-import {
-  api,
-  useListAlarmRulesQuery,
-  useUpdateAlarmRulesMutation,
-  type AlarmRule,
-  type AlarmRuleUpdate,
-  type Channel,
-} from '@/api';
-import { getErrorMessage } from '@/api/errors';
-import { playHaptic } from '@/components/haptics';
-import { useToast } from '@/components/toast';
-import { translate } from '@/lang';
+import { useListAlarmRulesQuery, type AlarmRule, type Channel } from '@/api';
 
 import { useChannels } from './use-channels';
-import { useAppDispatch } from './use-store';
 
 export interface InputRule {
   channel: Channel;
@@ -40,27 +28,5 @@ export function useAlarmRules(serial: string): AlarmRulesResult {
     inputRules: rules && channels && joinRules(rules, channels),
     error: isFetching ? undefined : (error ?? channelError),
     refetch: () => Promise.all([refetch(), refetchChannels()]),
-  };
-}
-
-/** The returned function resolves to whether the rule was saved, and toasts a failure. */
-export function useSaveAlarmRule(serial: string): (rule: AlarmRuleUpdate) => Promise<boolean> {
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const [updateAlarmRules] = useUpdateAlarmRulesMutation();
-
-  return async (rule) => {
-    const { data: rules, error } = await updateAlarmRules({ serial, alarmRuleUpdateList: [rule] });
-    if (!rules) {
-      showToast({
-        title: translate('alarms.rules.saveFailed'),
-        detail: getErrorMessage(error),
-        icon: 'alert-circle-outline',
-      });
-      return false;
-    }
-    dispatch(api.util.updateQueryData('listAlarmRules', { serial }, () => rules));
-    playHaptic('success');
-    return true;
   };
 }

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { permissionSheetAnswered } from '@/store/alarms/push-slice';
 import { selectShouldExplainPermission } from '@/store/alarms/selectors';
 import { changePermission } from '@/store/alarms/thunks';
@@ -14,10 +12,8 @@ interface PermissionSheetState {
 
 export function usePermissionSheet(): PermissionSheetState {
   const dispatch = useAppDispatch();
-  // The sheet waits for the tabs, so that it does not interrupt the setup of a first device.
-  const isFocused = useIsFocused();
   return {
-    isOpen: useAppSelector(selectShouldExplainPermission) && isFocused,
+    isOpen: useAppSelector(selectShouldExplainPermission),
     requestPermission: () => void dispatch(changePermission()),
     declineRequest: () => dispatch(permissionSheetAnswered()),
   };

@@ -4,7 +4,8 @@ import { CHANNEL_INDEXES } from '@/constants/channels';
 import { createAlarmRule } from '@/testing/alarm-factories';
 import { createChannels, createDevice, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
+import { enterText, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
 
 jest.useFakeTimers();
@@ -24,16 +25,10 @@ function renderAlarmSettings(device = createDevice()) {
   return renderApp({ server, route: { name: 'AlarmSettings', params: { serial: SERIAL } } });
 }
 
-function pressElement(role, name) {
-  return runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 async function editDoorRule(delayText) {
   await runAndFlush(() => fireEvent.press(screen.getByTestId('alarm-rule-2')));
-  await pressElement('radio', /When Open/);
-  await runAndFlush(() =>
-    fireEvent.changeText(screen.getByLabelText('Delay in seconds'), delayText),
-  );
+  await pressControl('radio', /When Open/);
+  await enterText('Delay in seconds', delayText);
 }
 
 it('lists the 16 inputs', async () => {
@@ -45,10 +40,12 @@ it('lists the 16 inputs', async () => {
 it('sends only the edited rule', async () => {
   const { server } = await renderAlarmSettings();
   await editDoorRule('5');
-  await pressElement('tab', 'Info');
-  await runAndFlush(() => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+  await pressControl('tab', 'Info');
+  await runAndFlush(() =>
+    fireEvent(screen.getByLabelText('Play the alarm sound'), 'valueChange', false),
+  );
 
-  await pressElement('button', 'Save');
+  await pressButton('Save');
 
   expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual([
     { inputIndex: 2, trigger: 'on', debounceSec: 5, severity: 'info', sound: false },
@@ -59,7 +56,7 @@ it('shows the saved rule as a sentence', async () => {
   await renderAlarmSettings();
   await editDoorRule('5');
 
-  await pressElement('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByTestId('alarm-rule-2')).toHaveTextContent(/Alarm when Open for 5 s/);
 });
@@ -68,7 +65,7 @@ it('refuses a delay above 60 s', async () => {
   const { server } = await renderAlarmSettings();
   await editDoorRule('61');
 
-  await pressElement('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Enter a whole number from 0 to 60')).toBeOnTheScreen();
   expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
@@ -79,7 +76,7 @@ it('keeps the input after a failed save', async () => {
   server.handle(UPDATE_ROUTE, () => Promise.reject(createApiError(500, 'internal', 'Error')));
   await editDoorRule('5');
 
-  await pressElement('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Couldn’t save the rule')).toBeOnTheScreen();
   expect(screen.getByLabelText('Delay in seconds')).toHaveDisplayValue('5');
@@ -89,9 +86,9 @@ it('asks before it discards an edit', async () => {
   await renderAlarmSettings();
   await editDoorRule('5');
 
-  await pressElement('button', 'Close');
-  await runAndFlush(() => jest.advanceTimersByTime(1000));
-  await pressElement('button', 'Keep editing');
+  await pressButton('Close');
+  await advanceTime(1000);
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Delay in seconds')).toHaveDisplayValue('5');
 });

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/screen';
@@ -6,6 +6,7 @@ import { Text } from '@/components/text';
 import { AlarmList } from '@/components/ui/alarms/alarm-list';
 import { spacing } from '@/constants/theme';
 import { useDeviceDetails } from '@/hooks/use-device';
+import { useScreenTitle } from '@/hooks/use-screen-title';
 import { translate } from '@/lang';
 
 import type { RootScreenProps } from '../routes';
@@ -21,9 +22,7 @@ export function DeviceAlarmsScreen({
     onPress: () => navigation.navigate('AlarmSettings', { serial }),
   };
 
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: translate('alarms.title') });
-  }, [navigation]);
+  useScreenTitle(translate('alarms.title'));
 
   return (
     <Screen>

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createAlarm, createOfflineAlarm } from '@/testing/alarm-factories';
 import { createDevice, USER_ID } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { pressButton } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/render-with-store';
 
 import { AlarmsScreen } from './alarms-screen';
@@ -28,10 +28,6 @@ function renderAlarms(events, devices = [createDevice()]) {
   return renderWithStore(<AlarmsScreen />, { server });
 }
 
-function pressButton(name) {
-  return runAndFlush(() => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 describe('list', () => {
   it('says "No alarms" when empty', async () => {
     await renderAlarms([]);
@@ -42,7 +38,7 @@ describe('list', () => {
   it('shows the channel, state, device, time and condition', async () => {
     await renderAlarms([alarm]);
 
-    for (const text of ['Door – Open', 'Pump station 2 · input 1', '14:29', 'Still Open']) {
+    for (const text of ['Door – Open', 'Pump station 2 · Input 1', '14:29', 'Still Open']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestAlarmAdapters } from '@/testing/alarm-adapters';
 import { createPushMessage } from '@/testing/alarm-factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
+import { pressButton } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/render-with-store';
 
 import { SettingsScreen } from './settings-screen';
@@ -19,10 +20,6 @@ beforeEach(() => {
 
 function renderSettings() {
   return renderWithStore(<SettingsScreen />, { server, adapters });
-}
-
-function pressButton(name) {
-  return runAndFlush(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 describe('notifications', () => {
@@ -89,7 +86,7 @@ describe('notifications', () => {
   it('turns the sound off', async () => {
     await renderSettings();
 
-    await runAndFlush(() => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+    await runAndFlush(() => fireEvent(screen.getByLabelText('Alarm sound'), 'valueChange', false));
 
     expect(screen.getByText('Alarms arrive silently')).toBeOnTheScreen();
   });
@@ -104,12 +101,6 @@ describe('test alarm', () => {
     await pressButton(/Send test alarm/);
   }
 
-  async function advanceSeconds(count) {
-    for (let index = 0; index < count; index += 1) {
-      await runAndFlush(() => jest.advanceTimersByTime(1000));
-    }
-  }
-
   it.each([
     ['push', 'sent', /hasn’t arrived/],
     ['email', 'sent', /Sent by email to mina@example.com/],
@@ -118,7 +109,7 @@ describe('test alarm', () => {
   ])('reports a delivery by %s that ends as %s', async (transport, state, expectedText) => {
     await sendTestAlarm(transport, state);
 
-    await advanceSeconds(20);
+    await advanceTime(20_000);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -128,7 +119,7 @@ describe('test alarm', () => {
 
     const message = createPushMessage({ kind: 'test', eventId: null, serial: null });
     await runAndFlush(() => adapters.pushGateway.deliverMessage(message));
-    await advanceSeconds(1);
+    await advanceTime(1000);
 
     expect(screen.getByText('It arrived on this phone')).toBeOnTheScreen();
     expect(adapters.alarmAudio.isPlaying).toBe(true);

@@ -1,7 +1,7 @@
 import { createAlarm, createPushMessage } from '@/testing/alarm-factories';
 import { createUser, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
 import { startTestStore, stopTestApp } from '@/testing/store';
 
 import { sessionStarted } from '../actions';
@@ -152,7 +152,7 @@ describe('catch-up', () => {
     await reconnectWithEvents([]);
     server.handle('GET /alarms', () => ({ items: [alarm], nextCursor: null }));
 
-    await runAndFlush(() => jest.advanceTimersByTime(CATCH_UP_RETRY_DELAY_MS));
+    await advanceTime(CATCH_UP_RETRY_DELAY_MS);
 
     expect(getAnnouncedIds()).toEqual([alarm.id]);
   });
@@ -180,7 +180,7 @@ describe('sound', () => {
     ['an acknowledgement by another member', () => server.emit('event', acknowledgedAlarm)],
     ['switching the sound off', () => runAndFlush(() => store.dispatch(soundSwitched(false)))],
     ['backgrounding', () => adapters.appLifecycle.setForeground(false)],
-    ['its timeout', () => runAndFlush(() => jest.advanceTimersByTime(SOUND_TIMEOUT_MS))],
+    ['its timeout', () => advanceTime(SOUND_TIMEOUT_MS)],
     ['sign-out', () => runAndFlush(() => store.dispatch(signOut()))],
   ])('stops on %s', async (_cause, applyCause) => {
     await server.emit('alarm', alarm);

@@ -1,6 +1,6 @@
 import { createTestAlarmAdapters } from '@/testing/alarm-adapters';
 import { FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
 import { startTestStore } from '@/testing/store';
 
 import { soundSwitched } from './push-slice';
@@ -12,10 +12,6 @@ jest.useFakeTimers();
 
 function getLastRegistration(server) {
   return server.getRequests('PUT /me/push-token').at(-1)?.body;
-}
-
-function advanceTime(durationMs) {
-  return runAndFlush(() => jest.advanceTimersByTime(durationMs));
 }
 
 it('registers the token at launch', async () => {

@@ -76,13 +76,16 @@ export function SeverityField({ control }: FieldProps): ReactElement {
   }));
   return (
     <View style={styles.severity}>
+      <Text variant="captionStrong" color="textSecondary" style={styles.caption}>
+        {translate('alarms.rules.severityLabel')}
+      </Text>
       <SegmentedControl
         label={translate('alarms.rules.severityLabel')}
         options={options}
         value={field.value}
         onChange={field.onChange}
       />
-      <Text variant="caption" color="textSecondary" style={styles.hint}>
+      <Text variant="caption" color="textSecondary" style={styles.caption}>
         {translate(`alarms.rules.severityHint.${field.value}`)}
       </Text>
     </View>
@@ -104,5 +107,5 @@ export function SoundField({ control }: FieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   severity: { gap: spacing.xs },
-  hint: { paddingHorizontal: spacing.xs },
+  caption: { paddingHorizontal: spacing.xs },
 });

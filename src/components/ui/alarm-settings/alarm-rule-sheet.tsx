@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { AlarmRule } from '@/api';
+import type { AlarmRule, Channel } from '@/api';
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
-import { ChannelTile } from '@/components/channel-tile';
-import { DiscardSheet } from '@/components/discard-sheet';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { isChannelOn } from '@/constants/channels';
 import type { AlarmRuleEditor } from '@/hooks/use-alarm-rule-editor';
 import type { InputRule } from '@/hooks/use-alarm-rules';
-import { useIsLive } from '@/hooks/use-connection';
 import { useDevice } from '@/hooks/use-device';
 import { translate } from '@/lang';
 import { alarmRuleFormSchema } from '@/validation/alarm-rule';
@@ -38,51 +34,39 @@ function CurrentStateWarning({
   ) : null;
 }
 
+/** The edited rule as a sentence, or only the input's number while `values` is invalid. */
+function formatDraft(values: unknown, channel: Channel): string {
+  const { data: rule } = alarmRuleFormSchema.safeParse(values);
+  return rule
+    ? formatRuleSentence(rule, channel)
+    : translate('common.channel.in', { index: channel.index });
+}
+
 export function AlarmRuleSheet({ editor }: { editor: AlarmRuleEditor }): ReactElement {
   const { target, control } = editor;
-  const isLive = useIsLive();
   const values = useWatch({ control });
   const { trigger = 'none' } = values;
-  const { data: draftRule } = alarmRuleFormSchema.safeParse(values);
 
   return (
-    <>
-      <Sheet
-        isOpen={target !== null && !editor.isConfirmingDiscard}
-        isDismissible={!editor.isSaving}
-        onClose={editor.requestClose}
-        title={target?.channel.label ?? ''}
-        subtitle={target ? formatRuleSentence(draftRule ?? target.rule, target.channel) : undefined}
-        leading={
-          target && (
-            <ChannelTile index={target.channel.index} color={target.channel.color} isActive />
-          )
-        }
-        footer={
-          <Button
-            label={translate('common.save')}
-            isLoading={editor.isSaving}
-            disabled={!isLive}
-            onPress={editor.saveRule}
-          />
-        }
-      >
-        {target && <TriggerField control={control} channel={target.channel} />}
-        {target && trigger !== 'none' && (
-          <>
-            <CurrentStateWarning {...target} trigger={trigger} />
-            <DebounceField control={control} />
-            <SeverityField control={control} />
-            <SoundField control={control} />
-          </>
-        )}
-        {!isLive && <Banner icon="cloud-off-outline" message={translate('common.offlineEdits')} />}
-      </Sheet>
-      <DiscardSheet
-        isOpen={editor.isConfirmingDiscard}
-        onConfirm={editor.closeEditor}
-        onClose={editor.resumeEditing}
-      />
-    </>
+    <FormSheet
+      isOpen={target !== null}
+      onClose={editor.closeEditor}
+      title={target?.channel.label ?? ''}
+      subtitle={target ? formatDraft(values, target.channel) : undefined}
+      submitLabel={translate('common.save')}
+      onSubmit={editor.submitRule}
+      isDirty={editor.isDirty}
+      isSubmitting={editor.isSubmitting}
+    >
+      {target && <TriggerField control={control} channel={target.channel} />}
+      {target && trigger !== 'none' && (
+        <>
+          <CurrentStateWarning {...target} trigger={trigger} />
+          <DebounceField control={control} />
+          <SeverityField control={control} />
+          <SoundField control={control} />
+        </>
+      )}
+    </FormSheet>
   );
 }

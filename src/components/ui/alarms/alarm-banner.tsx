@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ import { createStyles, useTheme } from '@/hooks/use-theme';
 import { translate } from '@/lang';
 import type { Announcement } from '@/store/alarms/announcements-slice';
 
+/** A tap meant for the screen below, or for the previous alarm, must not acknowledge this one. */
+export const ACKNOWLEDGE_DELAY_MS = 700;
 const BANNER_MAX_WIDTH = 520;
 const APPEARANCES = {
   alarm: { icon: 'bell-ring', background: 'error', foreground: 'onError' },
@@ -22,16 +24,24 @@ const APPEARANCES = {
 
 function AcknowledgeButton({ announcement }: { announcement: Announcement }): ReactElement | null {
   const styles = useStyles();
-  const { eventId, kind, serial, severity } = announcement;
+  const { eventId, serial, severity } = announcement;
   const canAcknowledge = useCanAcknowledge(serial);
   const { pendingIds, acknowledgeOne } = useAcknowledgement();
-  if (!canAcknowledge || eventId === null || kind === 'online' || severity === 'info') {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ACKNOWLEDGE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!canAcknowledge || eventId === null || severity === 'info') {
     return null;
   }
   return (
     <Button
       variant="secondary"
       label={translate('alarms.acknowledge')}
+      disabled={!isEnabled}
       isLoading={pendingIds.includes(eventId)}
       onPress={() => acknowledgeOne(eventId)}
       style={styles.action}
@@ -84,7 +94,7 @@ export function AlarmBanner(): ReactElement | null {
             <Icon name="close" color={colors[foreground]} />
           </Touchable>
         </View>
-        <AcknowledgeButton announcement={announcement} />
+        <AcknowledgeButton key={announcement.eventId} announcement={announcement} />
       </View>
     </Animated.View>
   );

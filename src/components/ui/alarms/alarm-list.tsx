@@ -1,34 +1,26 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ButtonAction } from '@/components/button';
-import { GroupedCell } from '@/components/grouped-cell';
-import { useListContentStyle } from '@/components/screen';
-import { SectionTitle } from '@/components/section';
-import { Spinner } from '@/components/spinner';
 import { OfflineBanner } from '@/components/ui/connection/offline-banner';
+import { EventList } from '@/components/ui/events/event-list';
 import { groupEventsByDay, type DayListItem } from '@/components/ui/events/group-by-day';
 import { radius, spacing } from '@/constants/theme';
 import { useAlarmList } from '@/hooks/use-alarm-list';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { createStyles } from '@/hooks/use-theme';
-import { formatDay } from '@/lang/time';
 import { isActiveAlarm } from '@/store/events/event-filter';
 
-import { AlarmListPlaceholder } from './alarm-list-placeholder';
+import { AlarmEmptyState } from './alarm-empty-state';
 import { AlarmRow } from './alarm-row';
 import { AlarmToolbar } from './alarm-toolbar';
-
-/** Near the top, a new alarm pushes the list down. Further down, the scroll position holds. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 100 };
 
 interface AlarmListProps {
   /** Undefined lists the alarms of all devices. */
   serial?: string;
   /** The alarm that a notification or the banner has opened. */
   highlightedEventId?: string;
-  header?: ReactNode;
+  header: ReactNode;
   emptyAction?: ButtonAction;
 }
 
@@ -39,9 +31,7 @@ export function AlarmList({
   emptyAction,
 }: AlarmListProps): ReactElement {
   const styles = useStyles();
-  const contentStyle = useListContentStyle();
   const list = useAlarmList(serial);
-  const pullToRefresh = usePullToRefresh(list.refresh);
   const listRef = useRef<FlashListRef<DayListItem>>(null);
   const items = groupEventsByDay(
     list.events ?? [],
@@ -59,54 +49,33 @@ export function AlarmList({
     }
   }, [highlightedEventId, isHighlightListed]);
 
-  function renderItem({ item }: { item: DayListItem }): ReactElement {
-    if (item.type === 'day') {
-      return (
-        <View style={styles.dayHeader}>
-          <SectionTitle>{formatDay(item.at)}</SectionTitle>
-        </View>
-      );
-    }
-    return (
-      <View style={item.isLast && styles.cardEnd}>
-        <GroupedCell isFirst={item.isFirst} isLast={item.isLast}>
-          <AlarmRow alarm={item.event} hasDeviceName={serial === undefined} />
-          {item.key === highlightedEventId && (
+  return (
+    <EventList
+      ref={listRef}
+      list={list}
+      items={items}
+      renderEvent={(event) => (
+        <>
+          <AlarmRow alarm={event} hasDeviceName={serial === undefined} />
+          {event.id === highlightedEventId && (
             <View testID="alarm-highlight" style={styles.highlight} />
           )}
-        </GroupedCell>
-      </View>
-    );
-  }
-
-  return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={contentStyle}
-      onEndReached={list.loadMore}
-      {...pullToRefresh}
-      ListHeaderComponent={
+        </>
+      )}
+      header={
         <>
           {header}
           <OfflineBanner style={styles.offlineBanner} />
           <AlarmToolbar list={list} />
         </>
       }
-      ListEmptyComponent={<AlarmListPlaceholder list={list} emptyAction={emptyAction} />}
-      ListFooterComponent={<View style={styles.footer}>{list.isLoadingMore && <Spinner />}</View>}
+      emptyState={<AlarmEmptyState isActiveOnly={list.isActiveOnly} action={emptyAction} />}
     />
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   offlineBanner: { paddingBottom: spacing.sm },
-  dayHeader: { marginTop: -spacing.sm },
-  cardEnd: { paddingBottom: spacing.md },
   highlight: {
     ...StyleSheet.absoluteFill,
     borderWidth: 2,
@@ -114,5 +83,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     pointerEvents: 'none',
   },
-  footer: { alignItems: 'center', height: spacing.xl },
 }));

@@ -6,8 +6,10 @@ import { createTestAlarmAdapters } from '@/testing/alarm-adapters';
 import { createAlarm, createPushMessage } from '@/testing/alarm-factories';
 import { createDevice, SERIAL } from '@/testing/factories';
 import { FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
 import { renderApp } from '@/testing/render-app';
+
+import { ACKNOWLEDGE_DELAY_MS } from './alarm-banner';
 
 jest.mock('@/components/haptics');
 jest.useFakeTimers();
@@ -52,11 +54,21 @@ describe('banner', () => {
   it('closes and falls silent on Acknowledge', async () => {
     const { server, adapters } = await renderWithAlarm();
     server.handle('POST /events/:eventId/ack', () => ({ ...alarm, ackAt: alarm.at }));
+    await advanceTime(ACKNOWLEDGE_DELAY_MS);
 
     await pressBannerButton('Acknowledge');
 
     expect(queryBanner()).toBeNull();
     expect(adapters.alarmAudio.isPlaying).toBe(false);
+  });
+
+  it('disables Acknowledge at the moment when another alarm takes over', async () => {
+    const { server } = await renderWithAlarm();
+    await advanceTime(ACKNOWLEDGE_DELAY_MS);
+
+    await server.emit('alarm', createAlarm());
+
+    expect(within(queryBanner()).getByRole('button', { name: 'Acknowledge' })).toBeDisabled();
   });
 
   it('offers a viewer no Acknowledge', async () => {
@@ -78,7 +90,7 @@ describe('banner', () => {
     const { server } = await renderWithAlarm();
 
     await server.emit('alarm', info);
-    await runAndFlush(() => jest.advanceTimersByTime(INFO_BANNER_TIMEOUT_MS));
+    await advanceTime(INFO_BANNER_TIMEOUT_MS);
 
     expect(queryBanner()).toHaveTextContent(/Door – Open.*\+1 more/);
   });
@@ -88,7 +100,7 @@ describe('banner', () => {
     await server.emit('alarm', info);
     expect(queryBanner()).toHaveTextContent(/Defrost/);
 
-    await runAndFlush(() => jest.advanceTimersByTime(INFO_BANNER_TIMEOUT_MS));
+    await advanceTime(INFO_BANNER_TIMEOUT_MS);
 
     expect(queryBanner()).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Event } from '@/api';
 import { translate } from '@/lang';
@@ -14,13 +14,9 @@ function formatFollowUpTime(alarm: Event, instant: string): string {
 export function formatAlarmSource(
   { channelIndex: index }: Event,
   deviceName: string | undefined,
-): string | undefined {
-  if (index === null) {
-    return deviceName;
-  }
-  return deviceName
-    ? translate('alarms.deviceInput', { deviceName, index })
-    : translate('common.channel.in', { index });
+): string {
+  const input = index !== null && translate('common.channel.in', { index });
+  return [deviceName, input].filter(Boolean).join(' · ');
 }
 
 /** Undefined once the alarm has cleared. Stale data does not claim that the condition lasts. */

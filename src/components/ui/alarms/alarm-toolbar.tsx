@@ -35,6 +35,7 @@ function AcknowledgeAllButton({ eventIds }: { eventIds: string[] }): ReactElemen
       <ConfirmationSheet
         isOpen={count > 0}
         icon="check-all"
+        tone="primary"
         title={translate('alarms.acknowledgeAll.title', { count })}
         message={translate('alarms.acknowledgeAll.message')}
         confirmLabel={translate('alarms.acknowledgeAll.confirm', { count })}
@@ -67,6 +68,11 @@ export function AlarmToolbar({ list }: { list: AlarmListResult }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.xs,
+  },
   filters: { flexDirection: 'row', gap: spacing.sm },
 });

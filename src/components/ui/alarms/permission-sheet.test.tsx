@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestAlarmAdapters } from '@/testing/alarm-adapters';
 import { FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { pressButton } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/render-with-store';
 import { stopTestApp } from '@/testing/store';
 
@@ -19,10 +19,6 @@ function renderSheet({ permission = 'requestable', server, adapters } = {}) {
     server,
     adapters: { ...adapters, notificationCenter },
   });
-}
-
-function pressButton(name) {
-  return runAndFlush(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('says why before the system asks', async () => {

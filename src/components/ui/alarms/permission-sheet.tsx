@@ -11,6 +11,7 @@ export function PermissionSheet(): ReactElement {
     <ConfirmationSheet
       isOpen={isOpen}
       icon="bell-ring-outline"
+      tone="primary"
       title={translate('alarms.permission.title')}
       message={translate('alarms.permission.message')}
       confirmLabel={translate('alarms.permission.allow')}
