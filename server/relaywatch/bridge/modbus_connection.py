@@ -36,7 +36,9 @@ class ModbusConnection:
     async def execute_request(self, send_request: ModbusRequest) -> ModbusPdu:
         """Connect if necessary, then call `send_request` once. Raises ChannelIoError."""
         # pymodbus uses asyncio.wait_for, which on Python 3.11 loses a cancellation that coincides with a reply.
-        return await asyncio.shield(self._execute_request(send_request))
+        # gather raises that cancellation regardless.
+        [response] = await asyncio.gather(self._execute_request(send_request))
+        return response
 
     def close(self) -> None:
         if self._client is not None:
@@ -48,7 +50,7 @@ class ModbusConnection:
             client = self._client if self._client and self._client.connected else await self._connect_client()
             await self._wait_for_idle_line()
             return await send_request(client)
-        except (ModbusException, OSError, termios.error) as error:
+        except (ModbusException, OSError) as error:
             self.close()
             self._is_late_reply_possible = True
             message = f"no valid reply from unit {self._config.unit_id} at {self._endpoint}"
@@ -57,7 +59,12 @@ class ModbusConnection:
     async def _connect_client(self) -> ModbusBaseClient:
         self.close()
         self._client = client = _create_client(self._config)
-        if not await client.connect():
+        try:
+            is_connected = await client.connect()
+        except (termios.error, ValueError) as error:
+            message = f"{self._endpoint} rejects modbus.baud_rate, modbus.parity or modbus.stop_bits: {error}"
+            raise ChannelIoError("moduleUnreachable", message) from error
+        if not is_connected:
             raise ChannelIoError("moduleUnreachable", f"cannot open {self._endpoint}")
         if client.ctx.transport and not self._config.serial_port:
             # After an ordinary close the kernel keeps retransmitting, and could deliver a write minutes late.
