@@ -29,9 +29,10 @@ def convert_exception(error: Exception) -> ApiError:
     """Return what the client is told about `error`. The details of an unexpected one go to the log only."""
     if isinstance(error, ApiError):
         return error
-    logger.error("Unhandled %s", type(error).__name__, exc_info=error)
     if isinstance(error, exc.OperationalError | exc.TimeoutError):
+        logger.error("The database is unavailable: %r", error)
         return UnavailableError()
+    logger.error("Unhandled %s", type(error).__name__, exc_info=error)
     # An account or a session was deleted while a request that refers to it was running.
     if isinstance(error, exc.IntegrityError) and isinstance(error.orig, ForeignKeyViolation):
         return ConflictError("conflict", "Something changed in the meantime. Try again.")

@@ -75,13 +75,19 @@ def start_background_tasks(app: Flask, is_running: Callable[[], bool]) -> None:
     connections: Connections = app.extensions["connections"]
     dispatcher = Dispatcher(app, connections)
     with app.app_context():
-        database_url = db.engine.url
+        engine = db.engine
+
+    def resume_connections() -> None:
+        # Whatever ended the listening connection, such as a restart of PostgreSQL, has also ended the pooled ones.
+        engine.dispose()
+        connections.resume()
+
     gevent.spawn(
         listen_forever,
-        database_url,
+        engine.url,
         CLIENT_CHANNEL,
         on_messages=dispatcher.dispatch_messages,
-        on_listen=connections.resume,
+        on_listen=resume_connections,
         on_failure=connections.suspend,
     )
     gevent.spawn(dispatcher.send_events_forever)

@@ -2,7 +2,11 @@ from datetime import timedelta
 
 import pytest
 
+from relaywatch.app import create_app
+from relaywatch.config import get_settings
+from relaywatch.database import db
 from relaywatch.health.service import record_heartbeat
+from tests.web_fixtures import get_error
 
 
 @pytest.fixture
@@ -31,3 +35,10 @@ def test_health_names_a_stalled_loop(app, now, name, age_sec):
 
 def test_loop_that_never_ran_is_stalled(app):
     assert app.test_client().get("/health").json["stalled"] == ["deadlineLoop", "outbox"]
+
+
+def test_unreachable_database_is_unavailable(app):
+    database_url = db.engine.url.set(database="missing_database").render_as_string(hide_password=False)
+    other_app = create_app(get_settings().model_copy(update={"database_url": database_url}))
+
+    assert get_error(other_app.test_client().get("/health")) == (503, "unavailable")

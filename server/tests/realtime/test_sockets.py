@@ -21,6 +21,7 @@ from tests.web_fixtures import build_channel_update
 
 @pytest.fixture(autouse=True)
 def _start_web(stack):
+    stack.environment["PGAPPNAME"] = "web"
     stack.start("web")
 
 
@@ -203,13 +204,13 @@ def test_demotion_applies_to_an_open_socket(owner_client, device, connect_client
     assert client.call("command", build_command(device)) == {"code": "monitoringOnly", "message": "Monitoring only"}
 
 
-def test_listening_gap_closes_sockets_and_updates_resume(owner, device, connect_client):
+def test_lost_database_connections_close_sockets_and_updates_resume(owner, device, connect_client):
     client = connect_client(owner)
 
     db.session.execute(
         text(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND query LIKE 'LISTEN%'"
+            " WHERE datname = current_database() AND application_name = 'web'"
         )
     )
 
@@ -252,11 +253,18 @@ def test_phone_that_does_not_read_is_dropped_and_delays_no_other(stack, owner, d
     other_client = connect_client(owner)
     packet_count, packet_bytes = 40_000, 500
 
+    def is_dropped():
+        # Unsolicited pongs keep the ping timeout from closing the socket first.
+        with suppress(OSError, websocket.WebSocketException):
+            slow_connection.send("3")
+        return "queued packets" in stack.read_log("web")
+
     for _ in range(packet_count):
         publish_to_members(busy_serial, "state", {"padding": "x" * packet_bytes})
-    other_client.wait_for_event("alarm", id=raise_alarm(device))
+    alarm_id = raise_alarm(device)
 
-    wait_until(lambda: "queued packets" in stack.read_log("web"))
+    wait_until(is_dropped)
+    assert other_client.wait_for_event("alarm", id=alarm_id)
     assert count_bytes_until_closed(slow_connection) < packet_count * packet_bytes
 
 
