@@ -9,7 +9,7 @@ import { channelIds, soundFileName } from './src/constants/notifications.json';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.relaywatch.app';
 const ACCENT_COLOR = '#0B7285';
 
-export function createAppConfig(pushEnvironment: 'development' | 'production'): ExpoConfig {
+export function createAppConfig(environment: 'development' | 'production'): ExpoConfig {
   return {
     name: 'Relaywatch',
     slug: 'relaywatch',
@@ -21,6 +21,12 @@ export function createAppConfig(pushEnvironment: 'development' | 'production'): 
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: environment === 'development',
+        },
+      },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
@@ -52,7 +58,7 @@ export function createAppConfig(pushEnvironment: 'development' | 'production'): 
           color: ACCENT_COLOR,
           defaultChannel: channelIds.alarm,
           sounds: [`${__dirname}/assets/sounds/${soundFileName}`],
-          mode: pushEnvironment,
+          mode: environment,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],

@@ -15,13 +15,8 @@ async function writeSchemaDefinitions(): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const schemaFile = './node_modules/.openapi.json';
-  await writeFile(
-    schemaFile,
-    (await readFile(OPENAPI_FILE, 'utf8')).replace(/("title": "\w+)Schema"/g, '$1"'),
-  );
   await generateEndpoints({
-    schemaFile,
+    schemaFile: OPENAPI_FILE,
     apiFile: './src/api/base-api.ts',
     apiImport: 'baseApi',
     outputFile: `${OUTPUT_DIRECTORY}/endpoints.ts`,

@@ -1,8 +1,10 @@
-/** Returns the server address of a release build, without a trailing slash. */
+/** Returns the server origin of a release build. Socket.IO would read a path as a namespace. */
 export function requireSecureServerUrl(value: string | undefined): string {
-  const match = /^https:\/\/([^\s/?#][^\s?#]*?)\/*$/i.exec(value?.trim() ?? '');
-  if (!match) {
-    throw new Error(`EXPO_PUBLIC_SERVER_URL must be an https:// URL, got ${JSON.stringify(value)}`);
+  const host = /^https:\/\/([^\s/?#]+)\/?$/i.exec(value?.trim() ?? '')?.[1];
+  if (!host) {
+    throw new Error(
+      `EXPO_PUBLIC_SERVER_URL must have the form https://host[:port], got ${JSON.stringify(value)}`,
+    );
   }
-  return `https://${match[1]}`;
+  return `https://${host}`;
 }

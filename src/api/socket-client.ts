@@ -25,7 +25,7 @@ export interface ServerEvents {
   'device.updated': Pick<Device, 'serial'>;
 }
 
-export type SocketCommandRequest = CommandRequest & Pick<Device, 'serial'>;
+export type SocketCommandRequest = CommandRequest & { serial: string; expiresAt: string };
 
 export type CommandReply = { command: Command } | { error: ApiError };
 

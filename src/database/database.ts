@@ -1,4 +1,4 @@
-export type SqlParameters = (string | number | null)[];
+type SqlParameters = (string | number | null)[];
 
 /** A connection to the app's SQLite database. */
 export interface Database {

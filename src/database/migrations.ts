@@ -24,8 +24,18 @@ async function applyMigrations(database: Database): Promise<Database> {
 /** Returns a database that is opened and migrated on first use. */
 export function createMigratedDatabase(openDatabase: () => Promise<Database>): Database {
   let connection: Promise<Database> | undefined;
-  const getConnection = (): Promise<Database> =>
-    (connection ??= openDatabase().then(applyMigrations));
+
+  function getConnection(): Promise<Database> {
+    connection ??= openDatabase()
+      .then(applyMigrations)
+      .catch((error: unknown) => {
+        // iOS can launch the app before the first unlock, while the file is still unreadable.
+        connection = undefined;
+        throw error;
+      });
+    return connection;
+  }
+
   return {
     executeScript: async (sql) => (await getConnection()).executeScript(sql),
     executeStatement: async (sql, parameters) =>

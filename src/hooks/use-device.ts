@@ -2,7 +2,6 @@ import type { Device } from '@/api';
 import {
   selectDevice,
   selectDeviceDetails,
-  selectDevices,
   selectDeviceStatus,
   type DeviceStatus,
 } from '@/store/devices/selectors';
@@ -21,9 +20,4 @@ export function useDeviceDetails(serial: string): DeviceDetails | undefined {
 
 export function useDeviceStatus(serial: string): DeviceStatus {
   return useAppSelector((state) => selectDeviceStatus(state, serial));
-}
-
-/** Sorted by name. Renders on each report of any device. */
-export function useDevices(): Device[] {
-  return useAppSelector(selectDevices);
 }

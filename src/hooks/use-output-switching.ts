@@ -34,7 +34,7 @@ function useSwitchOutput(): (request: SwitchRequest) => Promise<void> {
     );
     if (outcome.type === 'acked') {
       playHaptic('success');
-    } else if (outcome.type !== 'alreadyPending') {
+    } else if (outcome.type !== 'alreadyPending' && outcome.type !== 'signedOut') {
       playHaptic('error');
       showToast({
         title:

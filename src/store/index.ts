@@ -7,6 +7,7 @@ import { appBackgrounded, appForegrounded } from './actions';
 import { startAlarmListeners } from './alarms';
 import { startCacheListeners } from './cache/listeners';
 import { startChannelListeners } from './channels/listeners';
+import { startCommandListeners } from './commands/listeners';
 import { startConnectionListeners } from './connection/listeners';
 import { reconnectRequested } from './connection/slice';
 import { startDeviceListeners } from './devices/listeners';
@@ -27,6 +28,7 @@ export function createAppStore(adapters: Adapters): AppStore {
   startConnectionListeners(startListening);
   startDeviceListeners(startListening);
   startChannelListeners(startListening);
+  startCommandListeners(startListening);
   startCacheListeners(startListening, adapters.database);
   startAlarmListeners(startListening);
 

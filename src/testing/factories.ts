@@ -134,3 +134,10 @@ export function createEvent(overrides: Partial<Event> = {}): Event {
     ...overrides,
   };
 }
+
+/** Newest first, one second apart, all in the past. */
+export function createEvents(count: number): Event[] {
+  return Array.from({ length: count }, (_, index) =>
+    createEvent({ at: new Date(Date.now() - (index + 1) * 1000).toISOString() }),
+  );
+}

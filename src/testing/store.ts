@@ -1,5 +1,5 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import { api } from '@/api';
 import { createAppStore, startApp, type AppStore } from '@/store';
@@ -24,7 +24,7 @@ const runningStores: AppStore[] = [];
 
 /** Ends the app as the system would kill it: nothing is saved first. */
 export async function stopTestApp(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   await runAndFlush(() => {
     for (const store of runningStores.splice(0)) {
       store.dispatch(clearAllListeners());

@@ -9,6 +9,7 @@ import { CriticalOutputSheet } from '@/components/ui/dashboard/critical-output-s
 import { DashboardLinks } from '@/components/ui/dashboard/dashboard-links';
 import { DeviceStatusBanner } from '@/components/ui/dashboard/device-status-banner';
 import { StatusCard } from '@/components/ui/dashboard/status-card';
+import { typography } from '@/constants/theme';
 import { useChannels } from '@/hooks/use-channels';
 import { useDeviceDetails } from '@/hooks/use-device';
 import { useOutputSwitching } from '@/hooks/use-output-switching';
@@ -31,6 +32,11 @@ export function DeviceDashboardScreen({
   useLayoutEffect(() => {
     navigation.setOptions({
       title: deviceName,
+      // Smaller than other titles, because it shares the header with four buttons.
+      headerTitleStyle: {
+        fontSize: typography.headline.fontSize,
+        fontWeight: typography.title.fontWeight,
+      },
       headerRight: () => <DashboardLinks serial={serial} />,
     });
   }, [navigation, deviceName, serial]);

@@ -6,6 +6,7 @@ import { OFFLINE_AFTER_MS } from '@/store/devices/thunks';
 import { createDevice, createDeviceState, createDevices, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
 import { advanceTime, runAndFlush } from '@/testing/flush';
+import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
 
 jest.useFakeTimers();
@@ -26,7 +27,7 @@ it('invites a new user to add a device', async () => {
   const { navigation } = await renderDevices();
 
   expect(screen.getByText('No devices yet — add one')).toBeOnTheScreen();
-  await runAndFlush(() => fireEvent.press(screen.getByRole('button', { name: 'Add device' })));
+  await pressButton('Add device');
   expect(navigation.getCurrentRoute()?.name).toBe('AddDevice');
 });
 
@@ -165,7 +166,7 @@ describe('after a server error', () => {
     await renderApp({ server });
     server.handle('GET /devices', () => server.devices);
 
-    await runAndFlush(() => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
+    await pressButton('Retry');
 
     expect(screen.getByText('Pump station 2')).toBeOnTheScreen();
   });

@@ -14,6 +14,7 @@ import {
 import { selectCacheEntries } from './selectors';
 import { heartbeatReceived, socketClosed } from '../connection/slice';
 import { pageReceived } from '../events/slice';
+import { selectSessionStatus } from '../session/selectors';
 import type { AppStartListening } from '../types';
 
 export function startCacheListeners(startListening: AppStartListening, database: Database): void {
@@ -32,6 +33,15 @@ export function startCacheListeners(startListening: AppStartListening, database:
       sessionStarted,
       sessionEnded,
     ),
-    effect: (_action, { getState }) => cacheWriter.saveEntries(selectCacheEntries(getState())),
+    async effect(_action, { getState }) {
+      if (selectSessionStatus(getState()) !== 'restoring') {
+        await cacheWriter.saveEntries(selectCacheEntries(getState()));
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(sessionEnded, deviceRemoved),
+    effect: (_action, { extra }) => extra.fileSharer.deleteDownloads(),
   });
 }

@@ -14,18 +14,21 @@ import { channelListSchema, deviceListSchema, eventWindowSchema, userSchema } fr
 export function restoreCache(): AppThunk<Promise<User | null>> {
   return async (dispatch, _getState, { database }) => {
     try {
-      const [users, syncTimes, deviceLists, channelLists, eventWindows] = await Promise.all([
+      const [[user], syncTimes, [devices], channelLists, eventWindows] = await Promise.all([
         readCacheEntries(database, 'user', userSchema),
         readCacheEntries(database, 'lastSyncedAtMs', z.number()),
         readCacheEntries(database, 'devices', deviceListSchema),
         readCacheEntries(database, 'channels:', channelListSchema),
         readCacheEntries(database, 'events:', eventWindowSchema),
       ]);
-      syncTimes.forEach((syncTime) => dispatch(lastSyncRestored(syncTime)));
-      deviceLists.forEach((devices) => dispatch(devicesRestored(devices)));
-      channelLists.forEach((channels) => dispatch(channelsRestored(channels)));
-      dispatch(eventListsRestored(eventWindows));
-      return users[0] ?? null;
+      // Without the device list, lost access to the other entries could not be detected.
+      if (devices) {
+        dispatch(devicesRestored(devices));
+        syncTimes.forEach((syncTime) => dispatch(lastSyncRestored(syncTime)));
+        channelLists.forEach((channels) => dispatch(channelsRestored(channels)));
+        dispatch(eventListsRestored(eventWindows));
+      }
+      return user ?? null;
     } catch (error) {
       // The server has all of this data, so the app starts without it.
       console.warn('Reading the offline cache failed', error);

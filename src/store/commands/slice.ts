@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type Command } from '@/api';
+import type { SocketCommandRequest } from '@/api/socket-client';
 
 import { commandReceived } from '../actions';
 import { isDeviceResponse } from '../devices/slice';
@@ -49,6 +50,9 @@ function storeCommand(state: CommandsState, command: Command): void {
     settleCommand(state, command.cmdId);
   }
 }
+
+/** The command timed out without any reply from the server. */
+export const commandUnanswered = createAction<SocketCommandRequest>('commands/unanswered');
 
 export const commandsSlice = createSlice({
   name: 'commands',

@@ -2,12 +2,12 @@ import { api, type Command } from '@/api';
 import type { ApiError } from '@/api/errors';
 import type { SocketCommandRequest } from '@/api/socket-client';
 
-import { commandReceived, socketReady } from '../actions';
+import { commandReceived, sessionEnded, socketReady } from '../actions';
 import { getServerTime } from '../connection/selectors';
 import { subscribeToActions } from '../subscribe-to-actions';
 import type { AppThunk } from '../types';
 import { selectCanSwitchOutput, selectPendingCommand } from './selectors';
-import { commandSent, commandSettled } from './slice';
+import { commandSent, commandSettled, commandUnanswered } from './slice';
 
 export const COMMAND_TIMEOUT_MS = 10_000;
 /** Shorter than the timeout, so a command that the app has given up on can no longer switch. */
@@ -18,6 +18,7 @@ type CommandTarget = Pick<Command, 'serial' | 'outputIndex' | 'value'>;
 export type CommandOutcome =
   | { type: Exclude<Command['state'], 'pending'> }
   | { type: 'refused'; error: ApiError }
+  | { type: 'signedOut' }
   /** Nothing was sent: the output has a pending command, or cannot be switched now. */
   | { type: 'alreadyPending' | 'unavailable' };
 
@@ -35,11 +36,19 @@ function refetchCommand(serial: string, cmdId: string): AppThunk<Promise<void>> 
 function emitCommand(request: SocketCommandRequest): AppThunk<Promise<CommandOutcome>> {
   return (dispatch, _getState, { socketClient }) =>
     new Promise((resolve) => {
-      const timer = setTimeout(() => settleWith({ type: 'timeout' }), COMMAND_TIMEOUT_MS);
+      let hasReply = false;
+      const timer = setTimeout(() => {
+        settleWith({ type: 'timeout' });
+        if (!hasReply) {
+          dispatch(commandUnanswered(request));
+        }
+      }, COMMAND_TIMEOUT_MS);
       const unsubscribe = dispatch(
         subscribeToActions((action) => {
           if (socketReady.match(action)) {
             void dispatch(refetchCommand(request.serial, request.cmdId));
+          } else if (sessionEnded.match(action)) {
+            settleWith({ type: 'signedOut' });
           } else if (commandReceived.match(action)) {
             const { cmdId, state } = action.payload;
             if (cmdId === request.cmdId && state !== 'pending') {
@@ -56,6 +65,7 @@ function emitCommand(request: SocketCommandRequest): AppThunk<Promise<CommandOut
       }
 
       socketClient.sendCommand(request, (reply) => {
+        hasReply = true;
         if ('error' in reply) {
           settleWith({ type: 'refused', error: reply.error });
         } else {

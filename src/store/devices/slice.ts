@@ -84,9 +84,10 @@ export const devicesSlice = createSlice({
       .addCase(deviceStateReceived, (state, { payload }) => storeState(state, payload))
       .addCase(commandReceived, (state, { payload: command }) => {
         const details = state.details[command.serial];
-        if (details && command.state === 'acked') {
-          const { userId, userName, ackAt, sentAt } = command;
-          details.lastOperator = { userId, userName, at: ackAt ?? sentAt };
+        const { userId, userName, ackAt } = command;
+        // A command that was confirmed late keeps the state `timeout`, but has `ackAt`.
+        if (details && ackAt !== null) {
+          details.lastOperator = { userId, userName, at: ackAt };
         }
       })
       .addCase(deviceRemoved, (state, { payload: serial, meta }) => {

@@ -9,7 +9,7 @@ import { mergeEvent, truncateWindow, type EventWindow } from './event-window';
 
 export const MAX_DEVICE_LIST_COUNT = 16;
 /** How far live events may grow a list before its oldest events are dropped. */
-const MAX_LIVE_EVENT_COUNT = 500;
+export const MAX_LIVE_EVENT_COUNT = 500;
 
 interface PageRequest {
   id: string;

@@ -1,7 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
+import { spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { translate } from '@/lang';
 
@@ -43,15 +46,23 @@ export function ResendCodeButton({ email }: { email: string }): ReactElement {
     setIsSending(false);
   }
 
+  if (remainingSec > 0) {
+    return (
+      <Text variant="callout" color="textSecondary" style={styles.countdown}>
+        {translate('auth.code.resendLater', { seconds: remainingSec })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={translate(remainingSec > 0 ? 'auth.code.resendLater' : 'auth.code.resend', {
-        seconds: remainingSec,
-      })}
-      disabled={remainingSec > 0}
+      label={translate('auth.code.resend')}
       isLoading={isSending}
       onPress={resendCode}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, textAlign: 'center' },
+});

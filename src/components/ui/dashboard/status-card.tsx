@@ -12,8 +12,8 @@ import { formatTimestampWithSeconds } from '@/lang/time';
 import { IndicatorGrid } from '../devices/indicator-grid';
 import { StatusDot } from '../devices/status-dot';
 
-const HEADER_BUTTONS_WIDTH = 220;
-const AVERAGE_TITLE_CHARACTER_WIDTH = 11.5;
+const HEADER_BUTTONS_WIDTH = 232;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 9.5;
 
 /** The native header truncates its title and does not report that, so this is an estimate. */
 function useIsTitleTruncated(title = ''): boolean {
@@ -32,11 +32,19 @@ export function StatusCard({ serial }: { serial: string }): ReactElement | null 
   if (!device) {
     return null;
   }
+  const modeChip = <Chip label={translate(`common.mode.${device.mode}`)} />;
   return (
     <Card testID="status-card" style={styles.card}>
-      {isTitleTruncated && <Text variant="headline">{device.name}</Text>}
+      {isTitleTruncated && (
+        <View style={styles.row}>
+          <Text variant="headline" style={styles.leading}>
+            {device.name}
+          </Text>
+          {modeChip}
+        </View>
+      )}
       <View style={styles.row}>
-        <View style={[styles.row, styles.status]}>
+        <View style={[styles.row, styles.leading]}>
           <StatusDot isOnline={status === 'online'} />
           <Text variant="label">{translate(`devices.status.${status}`)}</Text>
           {device.lastSeenAt !== null && (
@@ -47,7 +55,7 @@ export function StatusCard({ serial }: { serial: string }): ReactElement | null 
             </Text>
           )}
         </View>
-        <Chip label={translate(`common.mode.${device.mode}`)} />
+        {!isTitleTruncated && modeChip}
       </View>
       <IndicatorGrid device={device} isLive={status === 'online'} />
       {device.effectiveRole === 'viewer' && (
@@ -68,5 +76,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  status: { flexGrow: 1, maxWidth: '100%' },
+  leading: { flexGrow: 1, maxWidth: '100%' },
 });
