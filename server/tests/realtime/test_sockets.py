@@ -21,7 +21,7 @@ from tests.web_fixtures import build_channel_update
 
 @pytest.fixture(autouse=True)
 def _start_web(stack):
-    stack.environment["PGAPPNAME"] = "web"
+    stack.environment.update(PGAPPNAME="web", PUBLIC_URL="https://relaywatch.example.com/")
     stack.start("web")
 
 
@@ -84,6 +84,12 @@ def test_handshake_without_a_valid_token_is_refused(open_websocket, auth):
 def test_handshake_from_a_foreign_origin_is_refused(open_websocket):
     with pytest.raises(websocket.WebSocketBadStatusException):
         open_websocket(origin="https://other.example.com")
+
+
+def test_handshake_from_the_public_origin_is_accepted(owner, open_websocket):
+    accepted, _ = authenticate_websocket(open_websocket(origin="https://relaywatch.example.com"), owner)
+
+    assert accepted.startswith("40")
 
 
 def test_ping_settings_reveal_a_dead_connection_within_15_seconds(open_websocket):
