@@ -1,0 +1,1 @@
+"""Injects faults into a whole server on loopback, and checks the four guarantees."""
