@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { opacity, size, spacing, type Tone } from '@/constants/theme';
+import { size, spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -16,6 +16,8 @@ export interface ListRowProps extends AccessibilityProps {
   tone?: Tone;
   leading?: ReactNode;
   value?: string;
+  /** A chip beside the texts. It moves below them when it would take most of the width. */
+  accessory?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
@@ -33,6 +35,7 @@ export function ListRow({
   tone,
   leading,
   value,
+  accessory,
   trailing,
   onPress,
   hasChevron,
@@ -43,13 +46,16 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const isChevronVisible = hasChevron ?? (onPress !== undefined && !trailing && !isDestructive);
+  const enabledTone = isDestructive ? 'error' : tone;
+  const enabledColor = isDestructive ? 'error' : 'text';
 
+  // A disabled row is grey and not translucent, because its text often gives the reason.
   const content = (
-    <View style={[styles.row, disabled && styles.disabled]}>
-      {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : tone} /> : leading}
+    <View style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={disabled ? 'neutral' : enabledTone} /> : leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
+        <View style={[styles.texts, accessory ? styles.textsWithAccessory : null]}>
+          <Text color={disabled ? 'textSecondary' : enabledColor}>{title}</Text>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
               {subtitle}
@@ -62,9 +68,12 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
+        {accessory}
       </View>
       {trailing}
-      {isChevronVisible && <Icon name="chevron-right" size={20} color={colors.muted} />}
+      {isChevronVisible && !disabled && (
+        <Icon name="chevron-right" size={20} color={colors.muted} />
+      )}
     </View>
   );
 
@@ -94,7 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  disabled: { opacity: opacity.disabled },
   // A value that does not fit beside the title wraps below it.
   body: {
     flex: 1,
@@ -102,7 +110,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, maxWidth: '100%' },
+  textsWithAccessory: { flexBasis: '40%' },
   value: { maxWidth: '100%' },
 });

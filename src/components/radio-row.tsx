@@ -16,6 +16,8 @@ interface RadioRowProps extends Pick<
 
 export function RadioRow({ isSelected, onPress, ...props }: RadioRowProps): ReactElement {
   const { colors } = useTheme();
+  const selectedColor = props.disabled ? colors.muted : colors.primary;
+  const unselectedColor = props.disabled ? colors.surfaceVariant : colors.muted;
 
   function handlePress(): void {
     playHaptic('selection');
@@ -33,7 +35,7 @@ export function RadioRow({ isSelected, onPress, ...props }: RadioRowProps): Reac
         <Icon
           name={isSelected ? 'check-circle' : 'circle-outline'}
           size={24}
-          color={isSelected ? colors.primary : colors.muted}
+          color={isSelected ? selectedColor : unselectedColor}
         />
       }
     />

@@ -11,11 +11,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useToastPosition } from './toast';
+
 const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  useToastPosition(openSheetCount > 0);
   return (
     <OpenSheetCountContext value={setOpenSheetCount}>
       <Portal.Host>

@@ -2,10 +2,18 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   BackHandler,
   Keyboard,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -21,6 +29,9 @@ export const SHEET_ANIMATION = { duration: 240 };
 
 const SHEET_MAX_WIDTH = 560;
 const SCRIM_OPACITY = 0.5;
+
+/** True inside a sheet until it has finished sliding in. */
+export const SheetEnteringContext = createContext(false);
 
 interface SheetPanelProps {
   isOpen: boolean;
@@ -43,6 +54,19 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
+function useAndroidBackButton(onPress: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onPress]);
+}
+
 /** The scrim, gestures and keyboard handling of a `Sheet`. It slides in when it mounts. */
 export function SheetPanel({
   isOpen,
@@ -56,6 +80,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const [isEntering, setIsEntering] = useState(true);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, SCRIM_OPACITY], 'clamp'),
@@ -68,13 +93,7 @@ export function SheetPanel({
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onRequestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onRequestClose]);
+  useAndroidBackButton(onRequestClose);
 
   return (
     <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
@@ -92,6 +111,7 @@ export function SheetPanel({
         handleComponent={SheetHandle}
         enablePanDownToClose={isDismissible}
         keyboardBlurBehavior="restore"
+        onChange={() => setIsEntering(false)}
         onClose={onClosed}
         style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
         topInset={insets.top + spacing.xl}
@@ -108,7 +128,7 @@ export function SheetPanel({
               !isOpen && styles.closing,
             ]}
           >
-            {children}
+            <SheetEnteringContext value={isEntering}>{children}</SheetEnteringContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

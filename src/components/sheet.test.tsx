@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
-import { runAndFlush } from '@/testing/flush';
-import { advanceTime, pressButton } from '@/testing/interactions';
+import { advanceTime, runAndFlush } from '@/testing/flush';
+import { pressButton } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/render-with-store';
 
 import { Button } from './button';
@@ -12,6 +12,7 @@ import { SHEET_ANIMATION } from './sheet-panel';
 
 jest.useFakeTimers();
 
+const itOnAndroid = Platform.OS === 'android' ? it : () => undefined;
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 function SheetOwner({ isDismissible }) {
@@ -46,7 +47,7 @@ it('hides the screen below from screen readers', async () => {
   expect(screen.queryByText('Open')).toBeNull();
 });
 
-it('closes on the hardware back button', async () => {
+itOnAndroid('closes on the hardware back button', async () => {
   await openSheet();
 
   await pressHardwareBack();
@@ -55,7 +56,7 @@ it('closes on the hardware back button', async () => {
   expect(screen.getByText('Open')).toBeOnTheScreen();
 });
 
-it('ignores the hardware back button unless it is dismissible', async () => {
+itOnAndroid('ignores the hardware back button unless it is dismissible', async () => {
   await openSheet({ isDismissible: false });
 
   await pressHardwareBack();

@@ -16,7 +16,7 @@ export function Spinner({ size = 20, color, label }: SpinnerProps): ReactElement
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label={label ?? translate('common.loading')}
+      accessibilityLabel={label ?? translate('common.loading')}
       size={size}
       color={color ?? colors.primary}
     />

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
-import { size } from '@/constants/theme';
+import { opacity, size } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 interface SwitchProps {
   value: boolean;
@@ -20,8 +21,13 @@ export function Switch({
   disabled = false,
   testID,
 }: SwitchProps): ReactElement {
+  const { colors } = useTheme();
+  const color = disabled ? colors.muted : colors.primary;
+  // Paper derives the ON track for each platform, but takes the OFF track from outside the theme.
+  const trackProps = value ? null : { trackColor: { false: colors.indicatorOff, true: color } };
+
   return (
-    <View style={styles.target}>
+    <View style={[styles.target, disabled && styles.disabled]}>
       <Pressable
         aria-hidden
         accessible={false}
@@ -31,7 +37,12 @@ export function Switch({
         style={StyleSheet.absoluteFill}
       />
       <PaperSwitch
-        aria-label={label}
+        {...trackProps}
+        accessible
+        // Unlike View, the native switch does not translate aria-* props.
+        accessibilityLabel={label}
+        accessibilityState={{ disabled }}
+        color={color}
         value={value}
         onValueChange={onValueChange}
         disabled={disabled}
@@ -48,4 +59,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: opacity.disabled },
 });

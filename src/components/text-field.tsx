@@ -1,5 +1,13 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   TextInput,
   View,
@@ -14,6 +22,7 @@ import { translate } from '@/lang';
 import { countCharacters } from '@/validation/text';
 
 import { Icon } from './icon';
+import { SheetEnteringContext } from './sheet-panel';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -25,7 +34,7 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows a counter. Longer input is kept, because truncation breaks composing keyboards. */
   maxCharacters?: number;
   isSecret?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 }
 
 function CharacterCounter({
@@ -69,6 +78,8 @@ export function TextField({
   hint,
   maxCharacters,
   isSecret = false,
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   style,
@@ -79,6 +90,18 @@ export function TextField({
   const enclosingSheet = useBottomSheetInternal(true);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const isSheetEntering = use(SheetEnteringContext);
+  const isInOpenedSheet = enclosingSheet !== null && !isSheetEntering;
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+
+  // A keyboard that opens while a sheet slides in leaves the sheet at the wrong offset.
+  useEffect(() => {
+    if (autoFocus && isInOpenedSheet) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, isInOpenedSheet]);
 
   function handleFocus(event: FocusEvent): void {
     const { target } = event.nativeEvent;
@@ -105,15 +128,17 @@ export function TextField({
       </View>
       <View style={[styles.box, isFocused && styles.focusedBox, error ? styles.invalidBox : null]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
+          autoFocus={autoFocus && !enclosingSheet}
           cursorColor={colors.primary}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={isSecret && !isRevealed}
           {...inputProps}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, style]}
+          style={[styles.input, inputProps.editable === false && styles.readOnlyInput, style]}
         />
         {isSecret && (
           <Touchable
@@ -158,6 +183,7 @@ const useStyles = createStyles(({ colors }) => ({
     color: colors.text,
     fontSize: typography.body.fontSize,
   },
+  readOnlyInput: { color: colors.textSecondary },
   revealButton: { width: size.control, alignItems: 'center', justifyContent: 'center' },
   message: { paddingHorizontal: spacing.xs },
 }));

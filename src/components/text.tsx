@@ -25,5 +25,5 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  text: { minWidth: 0, fontVariant: ['tabular-nums'] },
 });

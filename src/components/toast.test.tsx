@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { advanceTime, pressButton } from '@/testing/interactions';
+import { advanceTime } from '@/testing/flush';
+import { pressButton } from '@/testing/interactions';
 import { renderWithStore } from '@/testing/render-with-store';
 
 import { Button } from './button';

@@ -26,6 +26,14 @@ type ShowToast = (message: ToastMessage) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+const ToastPositionContext = createContext<((isAtTop: boolean) => void) | null>(null);
+
+/** Moves toasts to the top edge while `isAtTop`, where they cover none of a sheet's controls. */
+export function useToastPosition(isAtTop: boolean): void {
+  const setIsAtTop = use(ToastPositionContext);
+  useEffect(() => setIsAtTop?.(isAtTop), [isAtTop, setIsAtTop]);
+}
+
 export function useToast(): ShowToast {
   const showToast = use(ToastContext);
   if (!showToast) {
@@ -34,21 +42,23 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-function Toast({
-  message,
-  onDismiss,
-}: {
+interface ToastProps {
   message: ToastMessage;
+  isAtTop: boolean;
   onDismiss: () => void;
-}): ReactElement {
+}
+
+function Toast({ message, isAtTop, onDismiss }: ToastProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const bottom = Math.max(insets.bottom, keyboardHeight) + TOAST_BOTTOM_OFFSET;
+  const position = isAtTop
+    ? { top: insets.top + spacing.md }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + TOAST_BOTTOM_OFFSET };
 
   return (
-    <Animated.View entering={FadeInDown.duration(180)} style={[styles.container, { bottom }]}>
+    <Animated.View entering={FadeInDown.duration(180)} style={[styles.container, position]}>
       <Touchable role="alert" onPress={onDismiss} style={styles.toast}>
         <Icon name={message.icon ?? 'information-outline'} size={24} color={colors.inverseText} />
         <View style={styles.texts}>
@@ -69,6 +79,7 @@ function Toast({
 /** Shows one toast at a time; a new message replaces the current one. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<ToastMessage | null>(null);
+  const [isAtTop, setIsAtTop] = useState(false);
 
   useEffect(() => {
     if (!message) {
@@ -83,8 +94,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setMessage}>
-      {children}
-      {message && <Toast message={message} onDismiss={() => setMessage(null)} />}
+      <ToastPositionContext value={setIsAtTop}>{children}</ToastPositionContext>
+      {message && <Toast message={message} isAtTop={isAtTop} onDismiss={() => setMessage(null)} />}
     </ToastContext>
   );
 }

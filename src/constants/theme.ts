@@ -136,6 +136,12 @@ function createNavigationTheme(baseTheme: NavigationTheme, colors: Colors): Navi
       border: colors.surface,
       notification: colors.error,
     },
+    fonts: {
+      regular: { fontFamily: 'System', fontWeight: '400' },
+      medium: { fontFamily: 'System', fontWeight: '500' },
+      bold: { fontFamily: 'System', fontWeight: '600' },
+      heavy: { fontFamily: 'System', fontWeight: '700' },
+    },
   };
 }
 

@@ -14,7 +14,6 @@ export function enterText(label: string, text: string): Promise<void> {
   return runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-/** Requires `jest.useFakeTimers()`. */
-export function advanceTime(durationMs: number): Promise<void> {
-  return runAndFlush(() => jest.advanceTimersByTime(durationMs));
+export function setSwitch(name: string, value: boolean): Promise<void> {
+  return runAndFlush(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
 }

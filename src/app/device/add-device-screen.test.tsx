@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { createDevice, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
 import { enterText, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
 
@@ -75,6 +76,16 @@ it('spends no guess on a serial of the wrong length', async () => {
 
   expect(screen.getByText('Enter the 12 letters and digits from the label')).toBeOnTheScreen();
   expect(server.getRequests(CLAIM_ROUTE)).toEqual([]);
+});
+
+it('moves the focus to the next field on the return key', async () => {
+  await renderFilledForm();
+
+  fireEvent(screen.getByLabelText('Serial number'), 'submitEditing');
+  await advanceTime(0);
+
+  const focusedInput = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
+  expect(focusedInput.props['aria-label']).toBe('Claim code');
 });
 
 it('disables the claim while the phone is offline', async () => {

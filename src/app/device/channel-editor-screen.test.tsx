@@ -3,8 +3,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SAVE_DEBOUNCE_MS } from '@/components/ui/channel-editor/channel-autosave';
 import { createChannel, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
-import { advanceTime, enterText, pressButton, pressControl } from '@/testing/interactions';
+import { advanceTime, runAndFlush } from '@/testing/flush';
+import { enterText, pressButton, pressControl, setSwitch } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
 
 jest.useFakeTimers();
@@ -73,7 +73,7 @@ describe('editing', () => {
 
   it('marks an output as critical', async () => {
     const { server } = await openChannel(/Output 1/);
-    await runAndFlush(() => fireEvent(screen.getByRole('switch'), 'valueChange', true));
+    await setSwitch('Critical', true);
 
     await advanceTime(SAVE_DEBOUNCE_MS);
 

@@ -42,10 +42,10 @@ it.each([
   });
 });
 
-it('offers no wireless setup for a device without one', async () => {
+it.each(['Wireless setup', 'Network'])('omits the %s row for a bridge', async (title) => {
   await renderSettings(createDevice({ supportsWirelessSetup: false }));
 
-  expect(screen.queryByText('Wireless setup')).toBeNull();
+  expect(screen.queryByText(title)).toBeNull();
 });
 
 it('stays available to the owner of a network pair', async () => {

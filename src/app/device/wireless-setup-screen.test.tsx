@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createDevice, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
-import { advanceTime, enterText, pressButton, pressControl } from '@/testing/interactions';
+import { advanceTime } from '@/testing/flush';
+import { enterText, pressButton, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
 
 jest.useFakeTimers();

@@ -37,7 +37,7 @@ export function MembershipRow({ device, onLeave }: MembershipRowProps): ReactEle
       {...rowProps}
       aria-label={translate('account.leaveDevice', { deviceName: name })}
       trailing={
-        <Text variant="label" color="error">
+        <Text variant="label" color={isLive ? 'error' : 'textSecondary'}>
           {translate('account.leave')}
         </Text>
       }

@@ -38,8 +38,8 @@ export function ChannelEditorRow({
           leading={<ChannelTile index={index} color={color} isActive={isLive} />}
           title={label}
           subtitle={translate('channels.stateTexts', { onText, offText })}
-          trailing={status ? <SaveStatusChip status={status} /> : criticalChip}
-          hasChevron
+          accessory={status ? <SaveStatusChip status={status} /> : criticalChip}
+
           onPress={() => onSelect(key)}
         />
       </GroupedCell>

@@ -11,21 +11,18 @@ import { createStyles, useTheme } from '@/hooks/use-theme';
 import { translate } from '@/lang';
 
 function PreviewRow({ channel, isOn }: { channel: ChannelUpdate; isOn: boolean }): ReactElement {
-  const styles = useStyles();
   const theme = useTheme();
   return (
     <ListRow
       leading={<ChannelTile index={channel.index} color={channel.color} isActive={isOn} />}
       title={channel.label}
       subtitle={channel.critical ? translate('channels.critical') : undefined}
-      trailing={
-        <View style={styles.state}>
-          {isOn ? (
-            <Chip label={channel.onText} tone={getChannelColors(channel.color, theme)} />
-          ) : (
-            <Chip label={channel.offText} />
-          )}
-        </View>
+      accessory={
+        isOn ? (
+          <Chip label={channel.onText} tone={getChannelColors(channel.color, theme)} />
+        ) : (
+          <Chip label={channel.offText} />
+        )
       }
     />
   );
@@ -44,5 +41,4 @@ export function ChannelPreview({ channel }: { channel: ChannelUpdate }): ReactEl
 
 const useStyles = createStyles(({ colors }) => ({
   preview: { borderWidth: 1, borderColor: colors.indicatorOff, borderRadius: radius.card },
-  state: { maxWidth: '40%' },
 }));

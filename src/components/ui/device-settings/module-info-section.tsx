@@ -15,7 +15,10 @@ export function ModuleInfoSection({ device }: { device: DeviceDetails }): ReactE
         title={translate('setup.settings.firmware')}
         value={device.firmware ?? translate('setup.settings.notReported')}
       />
-      <ListRow title={translate('setup.settings.network')} value={describeNetwork(device)} />
+      {/* A bridge has to report a netType, but does not know its host's network. */}
+      {device.supportsWirelessSetup && (
+        <ListRow title={translate('setup.settings.network')} value={describeNetwork(device)} />
+      )}
     </Section>
   );
 }

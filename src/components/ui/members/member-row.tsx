@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Member } from '@/api';
 import { Avatar } from '@/components/avatar';
+import { Chip } from '@/components/chip';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { useIsLive } from '@/hooks/use-connection';
@@ -23,7 +24,13 @@ export function MemberRow({ member, isSelf, onPress }: MemberRowProps): ReactEle
       leading={member.isPending ? <IconTile icon="email-outline" /> : <Avatar name={name} />}
       title={isSelf ? translate('members.self', { name }) : name}
       subtitle={member.isPending ? translate('members.pending') : member.email}
-      value={translate(`common.role.${member.role}`)}
+      hasChevron={false}
+      accessory={
+        <Chip
+          label={translate(`common.role.${member.role}`)}
+          tone={member.role === 'owner' ? 'primary' : 'neutral'}
+        />
+      }
       disabled={!isLive}
       onPress={onPress}
     />

@@ -19,7 +19,7 @@ interface CrossMapRowProps {
 
 export function CrossMapRow({ input, output, onPress }: CrossMapRowProps): ReactElement {
   const isLive = useIsLive();
-  const { foreground, container } = useTheme().tones[output ? 'primary' : 'neutral'];
+  const { foreground, container } = useTheme().tones[output && isLive ? 'primary' : 'neutral'];
   const outputLabel = output?.label ?? translate('common.none');
 
   return (
@@ -27,7 +27,8 @@ export function CrossMapRow({ input, output, onPress }: CrossMapRowProps): React
       aria-label={translate('pairing.map.rowLabel', { input: input.label, output: outputLabel })}
       leading={<ChannelTile index={input.index} color={input.color} isActive={false} />}
       title={input.label}
-      trailing={
+      hasChevron={false}
+      accessory={
         <View style={[styles.dropdown, { backgroundColor: container }]}>
           <Text variant="captionStrong" style={[styles.label, { color: foreground }]}>
             {outputLabel}
@@ -45,10 +46,11 @@ const styles = StyleSheet.create({
   dropdown: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '40%',
+    minWidth: '50%',
+    maxWidth: '100%',
     padding: spacing.sm,
     paddingStart: spacing.md,
     borderRadius: radius.tile,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { Section } from '@/components/section';
 import { translate } from '@/lang';
 
 import { CrossMapRow } from './cross-map-row';
-import { findDrivingInput, type CrossMap } from './pairing-draft';
+import { assignOutput, findDrivingInput, type CrossMap } from './pairing-draft';
 
 interface CrossMapRowsProps {
   inputs: Channel[];
@@ -17,7 +17,7 @@ interface CrossMapRowsProps {
   onChange: (crossMap: CrossMap) => void;
 }
 
-/** One dropdown for each input. An output that another input drives cannot be chosen. */
+/** One dropdown for each input. */
 export function CrossMapRows({
   inputs,
   outputs,
@@ -39,16 +39,13 @@ export function CrossMapRows({
         ? translate('pairing.map.outputTaken', { index: drivingIndex })
         : criticalNote,
       leading: <ChannelTile index={index} color={color} isActive={false} />,
-      disabled: isTaken,
     };
   });
 
-  function assignOutput(outputIndex: number | null): void {
-    onChange(
-      inputs.map((input) =>
-        input.index === editedInput?.index ? outputIndex : getOutputIndex(input),
-      ),
-    );
+  function selectOutput(outputIndex: number | null): void {
+    if (editedInput) {
+      onChange(assignOutput(crossMap, editedInput.index, outputIndex));
+    }
   }
 
   return (
@@ -71,7 +68,7 @@ export function CrossMapRows({
           ...outputOptions,
         ]}
         value={editedInput && getOutputIndex(editedInput)}
-        onSelect={assignOutput}
+        onSelect={selectOutput}
       />
     </Section>
   );

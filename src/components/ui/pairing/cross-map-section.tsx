@@ -81,5 +81,5 @@ export function CrossMapSection({
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   explanation: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

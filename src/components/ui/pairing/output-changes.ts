@@ -8,7 +8,7 @@ export interface DrivingInput {
   inputIndex: number;
 }
 
-export interface OutputChange {
+interface OutputChange {
   outputIndex: number;
   /** Null if the output is no longer driven. */
   source: DrivingInput | null;

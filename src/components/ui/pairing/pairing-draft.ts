@@ -42,6 +42,20 @@ export function findDrivingInput(crossMap: CrossMap, outputIndex: number): numbe
   return offset === -1 ? null : offset + 1;
 }
 
+/** An output has one driving input, so the input that drove `outputIndex` until now loses it. */
+export function assignOutput(
+  crossMap: CrossMap,
+  inputIndex: number,
+  outputIndex: number | null,
+): CrossMap {
+  return crossMap.map((currentIndex, offset) => {
+    if (offset + 1 === inputIndex) {
+      return outputIndex;
+    }
+    return currentIndex === outputIndex ? null : currentIndex;
+  });
+}
+
 /** Why `candidate` cannot be the partner of the device `serial`, or null if it can. */
 export function getPartnerConflict(
   candidate: Pick<Device, 'partnerSerial' | 'supportsWiredPair'>,
