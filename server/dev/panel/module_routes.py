@@ -8,11 +8,12 @@ from sqlalchemy import select
 from dev.demo.loader import DEMO_EMAIL_DOMAIN, load_demo_data
 from dev.module_credentials import derive_claim_code, provision_simulated_device
 from dev.module_registry import ModuleRegistry
-from dev.panel.schemas import ChannelValueSchema, FaultsSchema, PulseSchema
+from dev.panel.schemas import ChannelValueSchema, FaultsSchema, InputEventsSchema, PulseSchema
 from dev.simulator import DeviceSimulator
 from relaywatch.channels.models import Channel
 from relaywatch.database import db
 from relaywatch.devices.models import Device
+from relaywatch.events.service import log_channel_event
 
 blueprint = APIBlueprint("modules", __name__)
 
@@ -119,4 +120,16 @@ def pulse_input(serial: str, json_data: PulseSchema) -> dict[str, Any]:
 @blueprint.post("/modules/<serial>/reboot")
 def reboot_module(serial: str) -> dict[str, Any]:
     get_registry().runner.call(require_simulator(serial).reboot)
+    return describe_module(serial)
+
+
+@blueprint.post("/modules/<serial>/input-events")
+@blueprint.input(InputEventsSchema)
+def create_input_events(serial: str, json_data: InputEventsSchema) -> dict[str, Any]:
+    """Add alternating ON and OFF events to History, at times that a running module cannot produce."""
+    with get_registry().app.app_context():
+        channel = db.get_or_404(Channel, (serial, "in", json_data.index))
+        for position, at in enumerate(json_data.times):
+            log_channel_event(channel, "input", position % 2 == 0, at)
+        db.session.commit()
     return describe_module(serial)

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from dev.simulator import CommandBehavior, LinkState
 from relaywatch.channels.models import ChannelKind
@@ -24,6 +24,11 @@ class ChannelValueSchema(ApiSchema):
 class PulseSchema(ApiSchema):
     index: ChannelIndex
     duration_sec: float = Field(gt=0, le=3600)
+
+
+class InputEventsSchema(ApiSchema):
+    index: ChannelIndex
+    times: list[AwareDatetime]
 
 
 class MailQuerySchema(ApiSchema):
