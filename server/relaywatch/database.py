@@ -1,10 +1,12 @@
 """The SQLAlchemy extension, the base class of all models, and the database clock."""
 
 from datetime import datetime
-from typing import Any, ClassVar, Literal
+from typing import Any, ClassVar, Literal, LiteralString
 
+import psycopg
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import ColumnElement, DateTime, Executable, MetaData, String, Text, delete, func, select
+from sqlalchemy import ColumnElement, DateTime, Executable, MetaData, String, Text, delete, event, func, select
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 # Serials are ASCII, and the C collation makes each index comparison a memcmp.
@@ -48,6 +50,22 @@ class Model(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def execute_on_connect(app: Flask, statement: LiteralString) -> None:
+    """Run `statement` on each database connection that `app` opens."""
+
+    def execute_statement(connection: psycopg.Connection, _record: object) -> None:
+        connection.execute(statement)
+        connection.commit()
+
+    with app.app_context():
+        event.listen(db.engine, "connect", execute_statement)
+
+
+def limit_idle_transactions(app: Flask) -> None:
+    """Make PostgreSQL release the row locks of this process if it hangs; its host would still answer keepalives."""
+    execute_on_connect(app, "SET idle_in_transaction_session_timeout = '15s'")
 
 
 def get_database_time() -> datetime:

@@ -14,7 +14,7 @@ from flask_socketio import SocketIO
 
 from relaywatch.app import create_app
 from relaywatch.config import load_settings
-from relaywatch.database import db
+from relaywatch.database import db, limit_idle_transactions
 from relaywatch.logs import configure_logging
 from relaywatch.open_files import raise_open_file_limit
 from relaywatch.realtime.connections import Connections
@@ -43,6 +43,7 @@ def create_web_app(allowed_origins: Sequence[str] = ()) -> Flask:
     raise_open_file_limit()
     settings = load_settings()
     app = create_app(settings)
+    limit_idle_transactions(app)
     if settings.public_url:
         public_url = urlsplit(settings.public_url)
         allowed_origins = [*allowed_origins, f"{public_url.scheme}://{public_url.netloc}"]
