@@ -12,7 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from relaywatch.app import create_app
 from relaywatch.config import load_settings
-from relaywatch.database import CONNECTION_OPTIONS, acquire_advisory_lock, db
+from relaywatch.database import CONNECTION_OPTIONS, acquire_advisory_lock, db, limit_idle_transactions
 from relaywatch.events.tasks import enforce_retention
 from relaywatch.logs import configure_logging
 from relaywatch.notifications.dispatcher import DISPATCHERS, Dispatcher, wait_for_attempts
@@ -26,6 +26,7 @@ SWEEP_INTERVAL_SEC = 2
 
 settings = load_settings()
 flask_app = create_app(settings)
+limit_idle_transactions(flask_app)
 uses_database_broker = settings.celery_broker_url is None
 
 
