@@ -27,7 +27,7 @@ it.each<[string, Partial<Event>, string[]]>([
   [
     'a change to a member',
     { type: 'config', text: 'Invited as viewer', memberName: 'Noah', userId: USER_ID },
-    ['Noah: Invited as viewer', 'You'],
+    ['Noah', 'You', 'Invited as viewer'],
   ],
   [
     'the end of an outage',

@@ -91,6 +91,18 @@ function describeConnectionChange(event: Event): EventDescription {
   };
 }
 
+function describeConfigChange(event: Event, currentUserId?: string): EventDescription {
+  const title = event.label
+    ? translate('history.event.channelSettings', { label: event.label })
+    : translate('history.event.deviceSettings');
+  return {
+    icon: event.memberName ? 'account-outline' : 'pencil-outline',
+    tone: 'neutral',
+    title: event.memberName ?? title,
+    details: [formatUserName(event, currentUserId), event.text],
+  };
+}
+
 export function describeEvent(event: Event, currentUserId?: string): EventDescription {
   const plainEvent = { title: event.text, tone: 'neutral' } as const;
   switch (event.type) {
@@ -109,11 +121,6 @@ export function describeEvent(event: Event, currentUserId?: string): EventDescri
         details: [formatChannelNumber(event), translate('history.event.withoutCommand')],
       };
     case 'config':
-      return {
-        ...plainEvent,
-        icon: event.memberName ? 'account-outline' : 'pencil-outline',
-        title: event.memberName ? `${event.memberName}: ${event.text}` : event.text,
-        details: [formatUserName(event, currentUserId)],
-      };
+      return describeConfigChange(event, currentUserId);
   }
 }

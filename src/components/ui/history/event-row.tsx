@@ -1,30 +1,47 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '@/api';
-import { ListRow } from '@/components/list-row';
+import { IconTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
+import { size, spacing } from '@/constants/theme';
 import { useIsLive } from '@/hooks/use-connection';
 import { useCurrentUser } from '@/hooks/use-session';
 import { formatTimeWithSeconds } from '@/lang/time';
 
 import { describeEvent } from './describe-event';
 
+/** The time shares the second line, so that the title has the full width on a small phone. */
 export function EventRow({ event }: { event: Event }): ReactElement {
   const isLive = useIsLive();
   const { icon, tone, title, details } = describeEvent(event, useCurrentUser()?.id);
   return (
-    <ListRow
-      testID="event-row"
-      accessible
-      icon={icon}
-      tone={isLive ? tone : 'neutral'}
-      title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {formatTimeWithSeconds(event.at)}
-        </Text>
-      }
-    />
+    <View testID="event-row" accessible style={styles.row}>
+      <IconTile icon={icon} tone={isLive ? tone : 'neutral'} />
+      <View style={styles.flexible}>
+        <Text color={isLive ? 'text' : 'textSecondary'}>{title}</Text>
+        <View style={styles.detailLine}>
+          <Text variant="caption" color="textSecondary" style={styles.flexible}>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatTimeWithSeconds(event.at)}
+          </Text>
+        </View>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  flexible: { flex: 1 },
+  detailLine: { flexDirection: 'row', gap: spacing.sm },
+});
