@@ -49,6 +49,10 @@ class DeviceSimulator:
         self._publish_reading()
 
     @property
+    def boot_id(self) -> str:
+        return self._hardware.clock.boot_id
+
+    @property
     def inputs(self) -> int:
         return self._hardware.reading.inputs
 
@@ -151,7 +155,7 @@ class DeviceSimulator:
         self._client = DeviceClient(
             self._identity, self._hardware.clock, self._hardware, self._open_link, network_settings, self._timings
         )
-        self._boots[self._hardware.clock.boot_id] = (self._hardware, self._client)
+        self._boots[self.boot_id] = (self._hardware, self._client)
 
     async def _open_link(self, network_settings: NetworkSettings) -> Link:
         if network_settings != self.network and not self.can_join_network:
