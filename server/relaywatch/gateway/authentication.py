@@ -18,7 +18,6 @@ from relaywatch.gateway.connections import REPLACED, UNAUTHORIZED, UNAVAILABLE, 
 from relaywatch.gateway.dispatcher import Dispatcher
 from relaywatch.gateway.transactions import open_transaction
 from relaywatch.hashing import hash_token
-from relaywatch.members.access import lock_devices
 from relaywatch.net_config.service import accept_net_config
 from relaywatch.protocol import HelloFrame, WelcomeFrame
 from relaywatch.realtime.publisher import publish_device_updated, publish_to_gateways
@@ -28,13 +27,15 @@ logger = logging.getLogger(__name__)
 MAX_BATCH_SIZE = 250
 # Less than the 15 s for which a device waits for `welcome`.
 AUTHENTICATION_TIMEOUT_SEC = 14
+LOCK_RETRY_DELAY_SEC = 0.05
 
 
 @dataclass(slots=True)
 class Handshake:
     connection: Connection
     hello: HelloFrame
-    is_answered: Event = field(default_factory=Event)
+    is_stored: bool = False
+    attempt_ended: Event = field(default_factory=Event)
 
 
 class Authenticator:
@@ -51,10 +52,17 @@ class Authenticator:
         """Wait until the connection has been welcomed and registered, or has been refused and shut down."""
         handshake = Handshake(connection, hello)
         with gevent.Timeout(AUTHENTICATION_TIMEOUT_SEC, False):
-            self._handshakes.put(handshake)
-            handshake.is_answered.wait()
-        if not handshake.is_answered.is_set():
-            connection.abort(UNAVAILABLE)
+            while not self._attempt_handshake(handshake):
+                gevent.sleep(LOCK_RETRY_DELAY_SEC)
+            return
+        connection.abort(UNAVAILABLE)
+
+    def _attempt_handshake(self, handshake: Handshake) -> bool:
+        """Returns False if the device got no answer, because another transaction holds its row."""
+        handshake.attempt_ended.clear()
+        self._handshakes.put(handshake)
+        handshake.attempt_ended.wait()
+        return handshake.is_stored or not handshake.connection.socket.is_open
 
     def run(self) -> None:
         while True:
@@ -71,11 +79,11 @@ class Authenticator:
 
     def _answer_handshakes(self, handshakes: list[Handshake]) -> None:
         with open_transaction(self._app):
-            authentic_handshakes = reject_wrong_secrets(handshakes)
-            store_handshakes(authentic_handshakes, self._clock.get_time())
-        for handshake in authentic_handshakes:
-            self._welcome_connection(handshake.connection)
-        self._dispatcher.send_due_frames([handshake.hello.serial for handshake in authentic_handshakes])
+            store_handshakes(reject_wrong_secrets(handshakes), self._clock.get_time())
+        connections = [handshake.connection for handshake in handshakes if handshake.is_stored]
+        for connection in connections:
+            self._welcome_connection(connection)
+        self._dispatcher.send_due_frames([connection.serial for connection in connections])
 
     def _welcome_connection(self, connection: Connection) -> None:
         connection.socket.send_frame(WelcomeFrame(net_config_id=connection.net_config_id))
@@ -101,15 +109,18 @@ def reject_wrong_secrets(handshakes: list[Handshake]) -> list[Handshake]:
 
 
 def store_handshakes(handshakes: list[Handshake], now: datetime) -> None:
-    serials = [handshake.hello.serial for handshake in handshakes]
-    lock_devices(*serials)
-    devices = {device.serial: device for device in db.session.scalars(select(Device).where(Device.serial.in_(serials)))}
+    """Skip the devices whose rows are locked, so that one long transaction keeps no other device out."""
+    statement = select(Device).where(Device.serial.in_([handshake.hello.serial for handshake in handshakes]))
+    locked_devices = db.session.scalars(statement.with_for_update(key_share=True, skip_locked=True))
+    devices_by_serial = {device.serial: device for device in locked_devices}
     for handshake in handshakes:
         connection, hello = handshake.connection, handshake.hello
-        replace_connection(devices[hello.serial], connection)
-        update_device_details(devices[hello.serial], hello)
-        if hello.net_config_id and accept_net_config(hello.serial, hello.net_config_id, now):
-            connection.net_config_id = hello.net_config_id
+        if device := devices_by_serial.get(hello.serial):
+            replace_connection(device, connection)
+            update_device_details(device, hello)
+            if hello.net_config_id and accept_net_config(hello.serial, hello.net_config_id, now):
+                connection.net_config_id = hello.net_config_id
+            handshake.is_stored = True
 
 
 def replace_connection(device: Device, connection: Connection) -> None:

@@ -12,7 +12,7 @@ from sqlalchemy.exc import OperationalError
 
 from relaywatch.app import create_app
 from relaywatch.config import load_settings
-from relaywatch.database import db
+from relaywatch.database import db, limit_idle_transactions
 from relaywatch.gateway.authentication import Authenticator
 from relaywatch.gateway.clocks import DatabaseClock
 from relaywatch.gateway.connections import ConnectionsBySerial, run_idle_sweep
@@ -41,6 +41,7 @@ def run_gateway() -> None:
         gevent.signal_handler(signal_number, stop_requested.set)
     app = create_app(settings)
     configure_planner(app)
+    limit_idle_transactions(app)
     raise_open_file_limit()
     tune_garbage_collector()
 

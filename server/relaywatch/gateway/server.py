@@ -4,6 +4,7 @@ import logging
 import socket
 import ssl
 import time
+from collections import OrderedDict
 from contextlib import closing
 
 import gevent
@@ -19,7 +20,8 @@ from relaywatch.protocol import ConfigAckFrame, ErrorFrame, FrameError, HelloFra
 logger = logging.getLogger(__name__)
 
 HELLO_TIMEOUT_SEC = 10
-MAX_SOCKETS_BEFORE_HELLO = 2000
+# All devices of a gateway at once. With less, slow handshakes after a restart would keep evicting each other.
+MAX_SOCKETS_BEFORE_HELLO = 10_000
 MAX_FRAMES_PER_SEC = 200
 # Twice the report buffer that a device must have, so a resend after a reconnect is not slowed down.
 MAX_FRAME_BURST = 2000
@@ -28,6 +30,24 @@ HELLO_TIMEOUT = ErrorFrame(code="helloTimeout", message=f"hello must arrive with
 TOO_MANY_CONNECTIONS = ErrorFrame(
     code="tooManyConnections", message=f"more than {MAX_SOCKETS_BEFORE_HELLO} connections have not sent hello"
 )
+
+
+class SocketLimit:
+    """At the limit, the oldest socket is closed. Refusing the newest would let idle sockets lock every device out."""
+
+    def __init__(self, max_socket_count: int) -> None:
+        self._max_socket_count = max_socket_count
+        self._sockets: OrderedDict[FrameSocket, None] = OrderedDict()
+
+    def add_socket(self, frame_socket: FrameSocket) -> None:
+        self._sockets[frame_socket] = None
+        if len(self._sockets) > self._max_socket_count:
+            oldest_socket, _ = self._sockets.popitem(last=False)
+            oldest_socket.send_frame(TOO_MANY_CONNECTIONS)
+            oldest_socket.shut_down()
+
+    def remove_socket(self, frame_socket: FrameSocket) -> None:
+        self._sockets.pop(frame_socket, None)
 
 
 class SocketHandler:
@@ -42,8 +62,7 @@ class SocketHandler:
         self._authenticator = authenticator
         self._writer = writer
         self._tls_context = tls_context
-        # An ordered set, oldest first.
-        self._sockets_before_hello: dict[FrameSocket, None] = {}
+        self._sockets_before_hello = SocketLimit(MAX_SOCKETS_BEFORE_HELLO)
 
     def handle_socket(self, tcp_socket: socket.socket, address: tuple[str, int]) -> None:
         try:
@@ -60,7 +79,7 @@ class SocketHandler:
         return connection
 
     def _receive_hello(self, frame_socket: FrameSocket) -> HelloFrame:
-        self._admit_socket(frame_socket)
+        self._sockets_before_hello.add_socket(frame_socket)
         try:
             with gevent.Timeout(HELLO_TIMEOUT_SEC, TimeoutError(HELLO_TIMEOUT.message)):
                 frame = frame_socket.receive_frame()
@@ -74,16 +93,7 @@ class SocketHandler:
             frame_socket.send_frame(build_error_frame(error))
             raise
         finally:
-            self._sockets_before_hello.pop(frame_socket, None)
-
-    def _admit_socket(self, frame_socket: FrameSocket) -> None:
-        """At the limit, close the oldest socket. Refusing the newest would let idle sockets lock every device out."""
-        if len(self._sockets_before_hello) >= MAX_SOCKETS_BEFORE_HELLO:
-            oldest_socket = next(iter(self._sockets_before_hello))
-            del self._sockets_before_hello[oldest_socket]
-            oldest_socket.send_frame(TOO_MANY_CONNECTIONS)
-            oldest_socket.shut_down()
-        self._sockets_before_hello[frame_socket] = None
+            self._sockets_before_hello.remove_socket(frame_socket)
 
     def _serve_connection(self, connection: Connection) -> None:
         try:

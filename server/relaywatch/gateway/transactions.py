@@ -4,10 +4,8 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from flask import Flask
-from psycopg import Connection
-from sqlalchemy import event
 
-from relaywatch.database import db
+from relaywatch.database import db, execute_on_connect
 
 # The planner assumes 100 rows for each JSON parameter, and would scan all devices or rules to store a single report.
 PLANNER_SETTINGS = """
@@ -20,13 +18,7 @@ PLANNER_SETTINGS = """
 
 def configure_planner(app: Flask) -> None:
     """Make each connection of this process find rows through their indexes, and plan each statement once."""
-
-    def apply_settings(connection: Connection, _pool_entry: object) -> None:
-        connection.execute(PLANNER_SETTINGS)
-        connection.commit()
-
-    with app.app_context():
-        event.listen(db.engine, "connect", apply_settings)
+    execute_on_connect(app, PLANNER_SETTINGS)
 
 
 @contextmanager

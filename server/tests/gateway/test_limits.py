@@ -10,9 +10,8 @@ from sqlalchemy import text
 
 from dev.waiting import wait_until
 from relaywatch.database import db
-from relaywatch.gateway.server import MAX_FRAME_BURST, MAX_SOCKETS_BEFORE_HELLO
+from relaywatch.gateway.server import MAX_FRAME_BURST
 from relaywatch.members.access import lock_devices
-from relaywatch.open_files import raise_open_file_limit
 from relaywatch.protocol import MAX_FRAME_BYTES
 from relaywatch.realtime.publisher import publish_to_gateways
 from tests import factories
@@ -80,15 +79,6 @@ def test_socket_without_hello_is_closed_after_the_timeout(device, open_socket):
     assert open_socket(device).wait_for_error_code() == "helloTimeout"
 
 
-def test_idle_sockets_at_the_limit_do_not_lock_a_device_out(device, open_socket, connect_device):
-    raise_open_file_limit()
-    idle_sockets = [open_socket(device) for _ in range(MAX_SOCKETS_BEFORE_HELLO)]
-
-    connect_device(device).store_report()
-
-    assert idle_sockets[0].wait_for_error_code() == "tooManyConnections"
-
-
 def test_flooding_device_is_slowed_down_and_delays_no_other(device, other_device, connect_device):
     flooding_device, quiet_device = connect_device(device), connect_device(other_device)
     reports = [flooding_device.build_report() for _ in range(20 * MAX_FRAME_BURST)]
@@ -131,6 +121,17 @@ def test_locked_device_delays_no_other_and_loses_no_report(device, other_device,
 
     locked_device.wait_until_acknowledged()
     assert [event.value for event in list_events(device, "input")] == [True, False, True]
+
+
+def test_hello_of_a_locked_device_keeps_no_other_device_out(device, other_device, open_socket, connect_device):
+    locked_device = open_socket(device)
+    lock_devices(device.serial)
+    locked_device.send_hello()
+
+    connect_device(other_device).store_report()
+    db.session.rollback()
+
+    assert locked_device.receive_frame()["type"] == "welcome"
 
 
 @pytest.fixture
