@@ -75,7 +75,7 @@ class Authenticator:
                 for handshake in handshakes:
                     handshake.connection.abort(UNAVAILABLE)
             for handshake in handshakes:
-                handshake.is_answered.set()
+                handshake.attempt_ended.set()
 
     def _answer_handshakes(self, handshakes: list[Handshake]) -> None:
         with open_transaction(self._app):
