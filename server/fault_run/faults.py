@@ -21,6 +21,7 @@ from fault_run.system import GATEWAY_NAMES, PROCESS_NAMES, System
 # A fault of single devices affects one in so many.
 DEVICE_SAMPLE_DIVISOR = 10
 FLOOD_EDGE_COUNT = 20
+ACKNOWLEDGEMENT_DELAY_SEC = 14
 
 
 @dataclass(frozen=True)
@@ -81,6 +82,16 @@ def cut_links(link_kind: str, injection: Injection) -> None:
         proxy.release()
 
 
+def isolate_gateway(injection: Injection) -> None:
+    """Stall the database link of one gateway, and make all devices reconnect to the port that both share."""
+    [database_proxy] = injection.system.proxies["gateway.2 database"]
+    [device_proxy] = injection.system.proxies["device"]
+    database_proxy.hold()
+    device_proxy.cut()
+    time.sleep(injection.duration_sec)
+    database_proxy.release()
+
+
 def fail_sink(transport: Literal["mail", "push"], injection: Injection) -> None:
     sink = injection.system.stack.mail_sink if transport == "mail" else injection.system.stack.push_sink
     sink.is_failing = True
@@ -108,6 +119,17 @@ def flood_alarms(injection: Injection) -> None:
         for device in devices:
             injection.system.runner.call(device.toggle_input, RULES[0].input_index)
         time.sleep(injection.duration_sec / FLOOD_EDGE_COUNT)
+
+
+def delay_acknowledgements(injection: Injection) -> None:
+    """Switch on command, but hold the reports for longer than the command timeout."""
+    devices = sample_devices(injection)
+    for _ in range(int(injection.duration_sec // ACKNOWLEDGEMENT_DELAY_SEC)):
+        for device in devices:
+            injection.system.runner.call(device.set_command_behavior, "holdAck")
+        time.sleep(ACKNOWLEDGEMENT_DELAY_SEC)
+        for device in devices:
+            injection.system.runner.call(device.set_command_behavior, "execute")
 
 
 def sample_devices(injection: Injection) -> list[RecordedDevice]:
@@ -151,7 +173,14 @@ SHORT_FAULTS = [
 # The faults of one item overlap, and last longer than the 60 s after which a device counts as offline.
 LONG_FAULT_GROUPS = [
     [Fault("kill both gateways", "gateways", partial(kill_processes, GATEWAY_NAMES))],
-    [DISCONNECT_DEVICES, Fault("flood alarms", "inputs", flood_alarms), FAIL_MAIL, FAIL_PUSH],
+    [
+        DISCONNECT_DEVICES,
+        Fault("flood alarms", "inputs", flood_alarms),
+        Fault("delay acknowledgements", "commands", delay_acknowledgements),
+        FAIL_MAIL,
+        FAIL_PUSH,
+    ],
+    [Fault("isolate one gateway from PostgreSQL", "database", isolate_gateway)],
     [CRASH_DATABASE],
     [STALL_DATABASE],
 ]

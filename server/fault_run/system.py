@@ -26,7 +26,7 @@ RECOVERY_TIMEOUT_SEC = 120
 class System:
     cluster: ScratchCluster
     stack: LocalStack
-    # By the kind of link that they carry: "database", "device" or "phone".
+    # By the kind of link that they carry.
     proxies: dict[str, list[TcpProxy]]
     runner: SimulatorRunner
     devices: list[RecordedDevice]
@@ -42,7 +42,11 @@ class System:
             waiting_devices.difference_update([device for device in waiting_devices if device.is_synced])
             return not waiting_devices
 
-        wait_until(have_all_synced, RECOVERY_TIMEOUT_SEC)
+        try:
+            wait_until(have_all_synced, RECOVERY_TIMEOUT_SEC)
+        except TimeoutError as error:
+            error.add_note(f"{len(waiting_devices)} devices have not synced; --log-directory keeps the server's logs")
+            raise
 
 
 @contextmanager
@@ -57,6 +61,8 @@ def start_system(device_count: int, log_directory: Path | None) -> Iterator[Syst
         stack = resources.enter_context(
             LocalStack(cluster.get_url(database_proxy.port), ports=gateway_ports, log_directory=log_directory)
         )
+        gateway_database_proxy = resources.enter_context(TcpProxy(cluster.port))
+        stack.process_environments["gateway.2"] = {"DATABASE_URL": cluster.get_url(gateway_database_proxy.port)}
         stack.start(*PROCESS_NAMES)
 
         device_proxy = resources.enter_context(TcpProxy(stack.get_port("gateway")))
@@ -71,7 +77,12 @@ def start_system(device_count: int, log_directory: Path | None) -> Iterator[Syst
             resources.enter_context(Phone(operator, proxy.url))
             for operator, proxy in zip(operators, phone_proxies, strict=True)
         ]
-        proxies = {"database": [database_proxy], "device": [device_proxy], "phone": phone_proxies}
+        proxies = {
+            "database": [database_proxy, gateway_database_proxy],
+            "gateway.2 database": [gateway_database_proxy],
+            "device": [device_proxy],
+            "phone": phone_proxies,
+        }
         system = System(cluster, stack, proxies, runner, devices, phones)
         system.wait_for_recovery()
         yield system
