@@ -17,12 +17,19 @@ class DatabaseClock:
 
     def __init__(self) -> None:
         self._offset_sec = math.inf
+        self._synchronization_time = -math.inf
+
+    @property
+    def age_sec(self) -> float:
+        """The time since PostgreSQL last answered `synchronize`."""
+        return time.monotonic() - self._synchronization_time
 
     def synchronize(self) -> datetime:
         """Query PostgreSQL's time, correct the offset with it, and return it."""
         request_time = time.monotonic()
         now = get_database_time()
-        min_offset_sec = now.timestamp() - time.monotonic()
+        self._synchronization_time = time.monotonic()
+        min_offset_sec = now.timestamp() - self._synchronization_time
         max_offset_sec = now.timestamp() - request_time
         # A slow query does not replace a better estimate, unless it proves that a clock has moved.
         if not min_offset_sec <= self._offset_sec <= max_offset_sec:

@@ -1,12 +1,36 @@
 """The listening socket and its TLS settings."""
 
 import ipaddress
+import logging
 import socket
 import ssl
+from contextlib import closing
+
+import gevent
+from gevent.server import StreamServer
 
 from relaywatch.config import Settings
+from relaywatch.gateway.clocks import DatabaseClock
+from relaywatch.gateway.server import SocketHandler
+
+logger = logging.getLogger(__name__)
 
 LISTEN_BACKLOG = 4096
+DATABASE_TIMEOUT_SEC = 10
+CHECK_INTERVAL_SEC = 0.25
+
+
+def accept_devices(settings: Settings, handler: SocketHandler, clock: DatabaseClock) -> None:
+    """Listen only while PostgreSQL answers, so that devices move on to a gateway that can store their reports."""
+    while True:
+        with closing(StreamServer(create_listening_socket(settings), handler.handle_socket)) as server:
+            server.start()
+            logger.info("Listening on %s:%d", settings.gateway_host, server.server_port)
+            while clock.age_sec < DATABASE_TIMEOUT_SEC:
+                gevent.sleep(CHECK_INTERVAL_SEC)
+        logger.warning("Not listening: PostgreSQL has not answered for %d s", DATABASE_TIMEOUT_SEC)
+        while clock.age_sec >= DATABASE_TIMEOUT_SEC:
+            gevent.sleep(CHECK_INTERVAL_SEC)
 
 
 def create_tls_context(settings: Settings) -> ssl.SSLContext | None:

@@ -3,22 +3,23 @@
 import gc
 import logging
 import signal
+import ssl
+from typing import Any
 
 import gevent
 from flask import Flask
 from gevent.event import Event
-from gevent.server import StreamServer
 from sqlalchemy.exc import OperationalError
 
 from relaywatch.app import create_app
-from relaywatch.config import load_settings
+from relaywatch.config import Settings, load_settings
 from relaywatch.database import db, limit_idle_transactions
 from relaywatch.gateway.authentication import Authenticator
 from relaywatch.gateway.clocks import DatabaseClock
 from relaywatch.gateway.connections import ConnectionsBySerial, run_idle_sweep
 from relaywatch.gateway.deadlines import run_deadline_loop
 from relaywatch.gateway.dispatcher import Dispatcher
-from relaywatch.gateway.listening import create_listening_socket, create_tls_context
+from relaywatch.gateway.listening import accept_devices, create_tls_context
 from relaywatch.gateway.server import SocketHandler
 from relaywatch.gateway.transactions import configure_planner
 from relaywatch.gateway.writer import Writer
@@ -49,26 +50,34 @@ def run_gateway() -> None:
     while not try_synchronize_clock(app, clock):
         if stop_requested.wait(timeout=1):
             return
+    serve_devices(app, settings, tls_context, clock, stop_requested)
 
+
+def serve_devices(
+    app: Flask, settings: Settings, tls_context: ssl.SSLContext | None, clock: DatabaseClock, stop_requested: Event
+) -> None:
     connections: ConnectionsBySerial = {}
     dispatcher = Dispatcher(app, connections, clock)
     authenticator = Authenticator(app, connections, clock, dispatcher)
     writer = Writer(app, clock)
     handler = SocketHandler(connections, authenticator, writer, tls_context)
-    # Listening starts only now: a `hello` that waited in the backlog would make buffered reports seem newer.
-    server = StreamServer(create_listening_socket(settings), handler.handle_socket)
-
+    acceptor_greenlet = gevent.spawn(accept_devices, settings, handler, clock)
     writer_greenlet = gevent.spawn(writer.run)
-    gevent.spawn(authenticator.run)
-    gevent.spawn(run_listener, app, dispatcher)
-    gevent.spawn(run_deadline_loop, app, clock)
-    gevent.spawn(run_idle_sweep, connections)
-    server.start()
-    logger.info("Listening on %s:%d, TLS %s", settings.gateway_host, server.server_port, "on" if tls_context else "off")
+    stop_conditions: list[Any] = [
+        stop_requested,
+        acceptor_greenlet,
+        writer_greenlet,
+        gevent.spawn(authenticator.run),
+        gevent.spawn(run_listener, app, dispatcher),
+        gevent.spawn(run_deadline_loop, app, clock),
+        gevent.spawn(run_idle_sweep, connections),
+    ]
 
-    stop_requested.wait()
+    gevent.wait(stop_conditions, count=1)
+    if not stop_requested.is_set():
+        raise SystemExit("A greenlet of the gateway has ended; exiting so that the process is restarted")
     logger.info("Stopping: storing the queued reports")
-    server.close()
+    acceptor_greenlet.kill()
     writer.start_draining()
     writer_greenlet.join(DRAIN_TIMEOUT_SEC)
 
