@@ -109,10 +109,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, maxWidth: '100%' },
-  textsWithAccessory: { flexBasis: '40%' },
+  textsWithAccessory: { flexBasis: '50%' },
   value: { maxWidth: '100%' },
 });

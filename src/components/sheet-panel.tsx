@@ -109,6 +109,8 @@ export function SheetPanel({
         animationConfigs={SHEET_ANIMATION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={isDismissible}
         keyboardBlurBehavior="restore"
         onChange={() => setIsEntering(false)}

@@ -40,6 +40,8 @@ export function AccountScreen(): ReactElement | null {
         {...pullToRefresh}
         contentContainerStyle={contentStyle}
         data={devices}
+        // FlashList does not render an item again when only its index changes.
+        extraData={devices}
         keyExtractor={({ serial }) => serial}
         renderItem={({ item: device, index }) => (
           <GroupedCell isFirst={index === 0} isLast={index === devices.length - 1}>

@@ -10,7 +10,7 @@ import { useMemberActions } from '@/hooks/use-member-actions';
 import { translate } from '@/lang';
 import { INVITATION_ROLES } from '@/validation/invitation';
 
-import { RoleOptions } from './role-options';
+import { MEMBER_ROLES, RoleOptions } from './role-options';
 
 interface MemberFormProps {
   serial: string;
@@ -40,7 +40,7 @@ export function MemberForm({
   return (
     <>
       <RoleOptions
-        roles={member.isPending ? INVITATION_ROLES : ['owner', ...INVITATION_ROLES]}
+        roles={member.isPending ? INVITATION_ROLES : MEMBER_ROLES}
         selectedRole={role}
         onSelect={setRole}
       />

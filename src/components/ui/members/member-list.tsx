@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListMembersQuery } from '@/api';
+import { useListMembersQuery, type Member } from '@/api';
 import { Banner } from '@/components/banner';
 import { GroupedCell } from '@/components/grouped-cell';
 import { ListRow } from '@/components/list-row';
@@ -17,6 +17,7 @@ import type { DeviceDetails } from '@/store/devices/slice';
 
 import { MemberRow } from './member-row';
 import { MemberSheets, type MemberSheetTarget } from './member-sheets';
+import { MEMBER_ROLES } from './role-options';
 import { OfflineBanner } from '../connection/offline-banner';
 import { UnloadedScreen } from '../device-settings/unloaded-screen';
 
@@ -24,6 +25,10 @@ interface MemberListHeaderProps {
   isNetPair: boolean;
   memberCount: number;
   onInvite: () => void;
+}
+
+function sortByRole(members: Member[]): Member[] {
+  return MEMBER_ROLES.flatMap((role) => members.filter((member) => member.role === role));
 }
 
 function MemberListHeader({
@@ -79,7 +84,9 @@ export function MemberList({ device }: { device: DeviceDetails }): ReactElement 
       <FlashList
         {...pullToRefresh}
         contentContainerStyle={contentStyle}
-        data={members}
+        data={sortByRole(members)}
+        // FlashList does not render an item again when only its index changes.
+        extraData={members}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item: member, index }) => (
           <GroupedCell isFirst={index === 0} isLast={index === members.length - 1}>

@@ -6,6 +6,8 @@ import { RadioRow } from '@/components/radio-row';
 import { SheetRows } from '@/components/sheet';
 import { translate } from '@/lang';
 
+export const MEMBER_ROLES = ['owner', 'operator', 'viewer'] as const;
+
 const ROLE_ICONS: Record<Member['role'], IconName> = {
   owner: 'key-outline',
   operator: 'toggle-switch-outline',

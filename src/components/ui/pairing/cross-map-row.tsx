@@ -46,10 +46,11 @@ const styles = StyleSheet.create({
   dropdown: {
     flexDirection: 'row',
     alignItems: 'center',
-    minWidth: '50%',
+    minWidth: '46%',
     maxWidth: '100%',
     padding: spacing.sm,
     paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
     borderRadius: radius.tile,
   },
   label: { flexGrow: 1, flexShrink: 1 },
