@@ -44,6 +44,8 @@ RESULT_TEXTS: dict[CommandResult, str] = {
 }
 # A spreadsheet evaluates text that starts like a formula, and converts text such as "1-2" or "007" to a date or number.
 NON_TEXT_CELL = re.compile(r"[=+\-@\uff1d\uff0b\uff0d\uff20].*|\d[\d\s.,:/%eE+\-]*", re.DOTALL)
+# Where the list separator is a semicolon, as in Germany, Excel starts a new cell after each one, even within quotes.
+SEMICOLON_BEFORE_FORMULA = re.compile(r';(?=[\s"]*[=+\-@])')
 
 EventRow = Row[*tuple[Any, ...]]
 
@@ -95,4 +97,7 @@ def format_time(time: datetime | None, time_zone: ZoneInfo) -> str | None:
 
 
 def escape_cell(text: str | None) -> str | None:
-    return f"'{text}" if text and NON_TEXT_CELL.fullmatch(text) else text
+    if text is None:
+        return None
+    prefix = "'" if NON_TEXT_CELL.fullmatch(text) else ""
+    return prefix + SEMICOLON_BEFORE_FORMULA.sub(";'", text)

@@ -34,7 +34,8 @@ def delete_expired_rows(now: datetime, batch_size: int = BATCH_SIZE) -> None:
 def delete_in_batches(
     primary_key: InstrumentedAttribute[UUID], conditions: list[ColumnElement[bool]], batch_size: int
 ) -> None:
-    batch = select(primary_key).where(*conditions).limit(batch_size)
+    # Removing a device or an account locks the same rows in another order, so waiting for one could deadlock.
+    batch = select(primary_key).where(*conditions).limit(batch_size).with_for_update(skip_locked=True)
     statement = delete(primary_key.class_).where(primary_key.in_(batch))
     while True:
         deleted_count = db.session.connection().execute(statement).rowcount

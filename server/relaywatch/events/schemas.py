@@ -3,7 +3,8 @@ from typing import Literal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from pydantic import AwareDatetime, Field, RootModel
+from pydantic import AwareDatetime, Field, RootModel, ValidationInfo, field_validator, model_validator
+from pydantic_core import PydanticCustomError
 
 from relaywatch.channels.models import ChannelKind
 from relaywatch.events.models import CommandResult, ConnectionChange, EventType
@@ -47,17 +48,32 @@ class EventPageSchema(ApiSchema):
     next_cursor: str | None
 
 
-class PageQuerySchema(ApiSchema):
+class QuerySchema(ApiSchema):
+    @model_validator(mode="before")
+    @classmethod
+    def omit_empty_parameters(cls, parameters: dict[str, object]) -> dict[str, object]:
+        return {name: value for name, value in parameters.items() if value != ""}
+
+
+class PageQuerySchema(QuerySchema):
     cursor: str | None = Field(None, max_length=200)
     limit: int = Field(50, ge=1, le=200)
 
 
-class EventFilterSchema(ApiSchema):
+class EventFilterSchema(QuerySchema):
     type: EventType | None = None
     start: AwareDatetime | None = Field(None, alias="from", description="Inclusive.")
     end: AwareDatetime | None = Field(None, alias="to", description="Exclusive.")
     channel_kind: ChannelKind | None = None
     channel_index: int | None = Field(None, ge=1, le=CHANNEL_COUNT)
+
+    @field_validator("end")
+    @classmethod
+    def reject_reversed_range(cls, end: datetime | None, info: ValidationInfo) -> datetime | None:
+        start = info.data.get("start")
+        if start and end and end < start:
+            raise PydanticCustomError("reversed_range", "The date range ends before it starts")
+        return end
 
 
 class EventQuerySchema(EventFilterSchema, PageQuerySchema):
@@ -68,7 +84,7 @@ class ExportQuerySchema(EventFilterSchema):
     time_zone: ZoneInfo = Field(ZoneInfo("UTC"), description="IANA name, such as Europe/Berlin.")
 
 
-class TimelineQuerySchema(ApiSchema):
+class TimelineQuerySchema(QuerySchema):
     channel_kind: ChannelKind
     channel_index: int = Field(ge=1, le=CHANNEL_COUNT)
     range: TimelineRange = "24h"

@@ -42,6 +42,12 @@ def test_export_marks_formulas_and_numbers_as_text(owner_client, device, attribu
     assert read_column(owner_client, device, column) == [f"'{text}"]
 
 
+def test_export_marks_a_formula_after_a_semicolon_as_text(owner_client, device):
+    factories.create_event(device, label="Pump;=1+1; east")
+
+    assert read_column(owner_client, device, "Label") == ["Pump;'=1+1; east"]
+
+
 def test_exported_times_carry_their_offset(owner_client, device):
     times = ["2027-10-31T02:30:00.000+01:00", "2027-10-31T02:30:00.000+02:00"]
     for time in times:
@@ -64,7 +70,7 @@ def test_export_continues_across_batches(owner_client, device, now):
     assert read_column(owner_client, device, "Description") == texts[::-1]
 
 
-@pytest.mark.parametrize("time_zone", ["Mars/Olympus", "Europe", "../etc", ""])
+@pytest.mark.parametrize("time_zone", ["Mars/Olympus", "Europe", "../etc"])
 def test_export_rejects_unknown_time_zone(owner_client, device, time_zone):
     response = request_export(owner_client, device, timeZone=time_zone)
 

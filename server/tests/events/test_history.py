@@ -110,6 +110,16 @@ def test_invalid_parameter_is_named(owner_client, device, name, value):
     assert (response.status_code, list(response.json["fields"])) == (422, [name])
 
 
+def test_empty_parameters_filter_nothing(owner_client, device, mixed_events):
+    assert list_texts(owner_client, device, **dict.fromkeys(["type", "from", "to", "cursor"], "")) == mixed_events
+
+
+def test_reversed_date_range_is_refused(owner_client, device):
+    response = owner_client.get(f"/devices/{device.serial}/events?from=2027-01-02T00:00Z&to=2027-01-01T00:00Z")
+
+    assert (response.status_code, response.json["fields"]) == (422, {"to": "The date range ends before it starts"})
+
+
 def test_event_keeps_the_label_of_its_moment(owner_client, device, now):
     channel = db.session.get(Channel, (device.serial, "in", 3))
     log_channel_event(channel, "input", True, now)

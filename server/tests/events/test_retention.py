@@ -57,3 +57,14 @@ def test_retention_deletes_expired_commands(device, now, expired_time):
     delete_expired_rows(now)
 
     assert db.session.scalars(select(Command.sent_at)).all() == [now]
+
+
+def test_retention_does_not_wait_for_a_locked_row(device, now, expired_time):
+    for text in ["locked", "unlocked"]:
+        factories.create_event(device, text=text, at=expired_time)
+
+    with db.engine.begin() as other_connection:
+        other_connection.execute(select(Event.id).where(Event.text == "locked").with_for_update())
+        delete_expired_rows(now)
+
+    assert list_remaining_texts() == ["locked"]
