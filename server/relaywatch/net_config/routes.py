@@ -1,6 +1,6 @@
 from relaywatch.auth.sessions import get_current_user
 from relaywatch.database import db, get_database_time
-from relaywatch.members.access import lock_owned_device, require_owner
+from relaywatch.members.access import require_owner
 from relaywatch.net_config import service
 from relaywatch.net_config.schemas import NetConfigRequestSchema, NetConfigSchema
 from relaywatch.routing import create_authenticated_blueprint
@@ -12,8 +12,7 @@ blueprint = create_authenticated_blueprint("net_config")
 @blueprint.input(NetConfigRequestSchema)
 @blueprint.output(NetConfigSchema)
 def request_net_config(serial: str, json_data: NetConfigRequestSchema) -> NetConfigSchema:
-    device = lock_owned_device(get_current_user(), serial)
-    net_config = service.request_net_config(device, get_current_user(), json_data, get_database_time())
+    net_config = service.request_net_config(get_current_user(), serial, json_data, get_database_time())
     db.session.commit()
     return NetConfigSchema.model_validate(net_config)
 

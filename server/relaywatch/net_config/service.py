@@ -13,6 +13,7 @@ from relaywatch.database import db
 from relaywatch.devices.models import Device
 from relaywatch.errors import ConflictError, NotFoundError
 from relaywatch.events.service import log_config_event, log_event
+from relaywatch.members.access import lock_owned_device
 from relaywatch.net_config.encryption import decrypt_password, encrypt_password
 from relaywatch.net_config.models import NetConfig, NetConfigState
 from relaywatch.net_config.schemas import NetConfigRequestSchema
@@ -27,8 +28,9 @@ ACCEPTANCE_TIMEOUT = timedelta(seconds=115)
 NET_TYPE_NAMES: dict[NetType | None, str] = {"wifi": "Wi-Fi", "modem": "Modem", None: "Unknown"}
 
 
-def request_net_config(device: Device, user: User, request: NetConfigRequestSchema, now: datetime) -> NetConfig:
-    """Replace any earlier request. The caller holds the device row's lock."""
+def request_net_config(user: User, serial: str, request: NetConfigRequestSchema, now: datetime) -> NetConfig:
+    """Replace any earlier request."""
+    device = lock_owned_device(user, serial)
     if not device.supports_wireless_setup:
         raise ConflictError("notSupported", "This device has no wireless setup")
     delete_net_config(device.serial)

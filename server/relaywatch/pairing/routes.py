@@ -18,7 +18,6 @@ def get_pairing(serial: str) -> PairingSchema:
 @blueprint.input(PairingUpdateSchema)
 @blueprint.output(PairingSchema)
 def update_pairing(serial: str, json_data: PairingUpdateSchema) -> PairingSchema:
-    device = service.lock_pairing_devices(get_current_user(), serial, json_data.partner_serial)
-    service.update_pairing(device, get_current_user(), json_data, get_database_time())
+    device = service.update_pairing(get_current_user(), serial, json_data, get_database_time())
     db.session.commit()
     return PairingSchema.model_validate(device)

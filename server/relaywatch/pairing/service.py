@@ -2,6 +2,8 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
+
 from relaywatch.auth.models import User
 from relaywatch.database import db
 from relaywatch.devices.config_version import publish_config_change
@@ -17,24 +19,26 @@ from relaywatch.realtime.publisher import publish_to_gateways
 PAIR_MODES = ("wiredPair", "netPair")
 
 
-def lock_pairing_devices(user: User, serial: str, new_partner_serial: str | None = None) -> Device:
-    """Lock an owned device together with its partner and `new_partner_serial`, and return it."""
-    partner_serial = require_owner(user, serial).partner_serial
-    lock_devices(*filter(None, [serial, partner_serial, new_partner_serial]))
-    device = require_owner(user, serial)
-    if device.partner_serial != partner_serial:
-        # Locking the other partner now would break the lock order.
+def lock_devices_with_partners(*serials: str) -> None:
+    statement = select(Device.serial).where(Device.partner_serial.in_(serials))
+    locked_serials = {*serials, *db.session.scalars(statement)}
+    lock_devices(*locked_serials)
+    if not locked_serials.issuperset(db.session.scalars(statement).all()):
+        # Locking the new partner now would break the lock order.
         raise ConflictError("pairingChanged", "The pairing has just changed. Try again.")
+
+
+def update_pairing(user: User, serial: str, request: PairingUpdateSchema, now: datetime) -> Device:
+    lock_devices_with_partners(serial, request.partner_serial or serial)
+    device = require_owner(user, serial)
+    if request.mode in PAIR_MODES:
+        pair_device(device, user, request, now)
+    else:
+        unpair_device(device, user, now, request.mode)
     return device
 
 
-def update_pairing(device: Device, user: User, request: PairingUpdateSchema, now: datetime) -> None:
-    """The caller holds the locks of `lock_pairing_devices`."""
-    if request.mode not in PAIR_MODES:
-        release_partner(device, user, now)
-        apply_pairing(device, build_single_pairing(request.mode), user, now)
-        return
-
+def pair_device(device: Device, user: User, request: PairingUpdateSchema, now: datetime) -> None:
     partner = require_available_partner(device, user, request)
     if device.partner_serial != partner.serial:
         release_partner(device, user, now)
@@ -58,9 +62,10 @@ def update_pairing(device: Device, user: User, request: PairingUpdateSchema, now
         publish_to_gateways(partner.serial, "reportRequest")
 
 
-def unpair_device(device: Device, user: User, now: datetime) -> None:
-    """Return the device and its partner to multi-user mode. The caller holds the locks of both."""
-    update_pairing(device, user, PairingUpdateSchema(mode="multi"), now)
+def unpair_device(device: Device, user: User, now: datetime, mode: DeviceMode = "multi") -> None:
+    """Put the device in `mode`, and its partner in multi-user mode. The caller holds the locks of both."""
+    release_partner(device, user, now)
+    apply_pairing(device, build_single_pairing(mode), user, now)
 
 
 def require_available_partner(device: Device, user: User, request: PairingUpdateSchema) -> Device:

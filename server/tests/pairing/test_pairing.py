@@ -2,7 +2,9 @@ from functools import partial
 
 import pytest
 
+from relaywatch.members.access import lock_devices
 from relaywatch.members.models import Membership
+from relaywatch.pairing import service
 from tests import factories
 from tests.alarms.helpers import list_events
 from tests.web_fixtures import get_error, run_concurrently
@@ -121,6 +123,19 @@ def test_partner_that_several_devices_choose_at_once_is_paired_once(owner, owner
     responses = run_concurrently([partial(owner_client.put, url, json=body) for url in urls])
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
+
+
+def test_change_is_refused_if_the_device_is_paired_while_it_waits_for_the_lock(
+    monkeypatch, owner_client, device, partner
+):
+    def pair_before_locking(*serials):
+        monkeypatch.setattr(service, "lock_devices", lock_devices)
+        save_pairing(owner_client, device, "netPair", partner)
+        lock_devices(*serials)
+
+    monkeypatch.setattr(service, "lock_devices", pair_before_locking)
+
+    assert get_error(save_pairing(owner_client, device, "expansion")) == (409, "pairingChanged")
 
 
 def test_device_of_another_user_cannot_be_a_partner(owner_client, device):
