@@ -10,6 +10,7 @@ from pydantic import BaseModel, ConfigDict, Field, TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
 
 CHANNEL_COUNT = 16
+SERIAL_PATTERN = r"^[A-Z0-9]{12}$"
 MAX_FRAME_BYTES = 8 * 1024
 MAX_SEQ = 2**53 - 1
 MAX_UPTIME_MS = 100 * 365 * 24 * 60 * 60 * 1000
@@ -24,7 +25,7 @@ _NO_NUL = r"^[^\x00]*$"
 _NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
 _OMIT_NONE = Field(exclude_if=lambda value: value is None)
 
-Serial = Annotated[str, Field(pattern=r"^[A-Z0-9]{12}$")]
+Serial = Annotated[str, Field(pattern=SERIAL_PATTERN)]
 DeviceSecret = Annotated[str, Field(min_length=1, max_length=256, pattern=_NO_CONTROL_CHARACTERS)]
 ChannelIndex = Annotated[int, Field(ge=1, le=CHANNEL_COUNT)]
 _ChannelMask = Annotated[int, Field(ge=0, lt=1 << CHANNEL_COUNT)]
