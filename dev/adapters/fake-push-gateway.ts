@@ -18,12 +18,17 @@ interface PushPage {
   nextIndex: number;
 }
 
+function createToken(): string {
+  return `fake-${randomUUID()}`;
+}
+
 /** Delivers what the development push sink receives for its token, by polling the panel. */
 export function createFakePushGateway(
   devPanelUrl: string,
   notificationCenter: NotificationCenter,
 ): PushGateway {
   const panel = axios.create({ baseURL: `${devPanelUrl}/api`, timeout: PANEL_TIMEOUT_MS });
+  let issuedToken = createToken();
   let cursor: { token: string; after: number } | null = null;
 
   async function fetchMessages(): Promise<PushMessage[]> {
@@ -39,7 +44,12 @@ export function createFakePushGateway(
   }
 
   return {
-    async register() {
+    requestToken: async () => ({
+      token: issuedToken,
+      platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    }),
+
+    async register(token) {
       const { mode } = (await panel.get<GatewayMode>('/push-gateway')).data;
       if (mode === 'refuse') {
         throw new Error('Registration refused: the push gateway mode is "refuse"');
@@ -48,15 +58,14 @@ export function createFakePushGateway(
         await new Promise((resolve) => setTimeout(resolve, SLOW_REGISTRATION_MS));
       }
       if (!cursor) {
-        const token = `fake-${randomUUID()}`;
         const { nextIndex } = (await panel.get<PushPage>('/pushes', { params: { token } })).data;
         cursor ??= { token, after: nextIndex };
       }
-      return { token: cursor.token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
     },
 
     async unregister() {
       cursor = null;
+      issuedToken = createToken();
     },
 
     onAlarm(handler) {

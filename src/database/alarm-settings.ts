@@ -5,6 +5,7 @@ import { readSetting } from './local-settings';
 
 export const SOUND_SETTING = 'soundOn';
 export const PERMISSION_SHEET_SETTING = 'permissionSheetAnswered';
+export const PUSH_TOKEN_SETTING = 'pushToken';
 
 export interface LocalAlarmSettings {
   isSoundOn: boolean;

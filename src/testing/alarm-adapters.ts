@@ -14,10 +14,11 @@ class FakePushGateway implements PushGateway {
   private alarmHandlers = new Set<(message: PushMessage) => void>();
   private tokenHandlers = new Set<() => void>();
 
-  register = jest.fn(async (): Promise<PushRegistration> => ({
+  requestToken = jest.fn(async (): Promise<PushRegistration> => ({
     token: this.token,
     platform: 'ios',
   }));
+  register = jest.fn(async () => undefined);
   unregister = jest.fn(async () => undefined);
 
   onAlarm(handler: (message: PushMessage) => void) {

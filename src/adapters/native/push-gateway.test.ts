@@ -21,15 +21,15 @@ function emitNotification(content) {
   Notifications.addNotificationReceivedListener.mock.lastCall[0]({ request: { content } });
 }
 
-it('registers with the device token and the platform', async () => {
-  expect(await createNativePushGateway().register()).toEqual({
+it('yields the device token and the platform', async () => {
+  expect(await createNativePushGateway().requestToken()).toEqual({
     token: 'token-1',
     platform: Platform.OS,
   });
 });
 
 it('invalidates the token on unregister', async () => {
-  await createNativePushGateway().unregister();
+  await createNativePushGateway().unregister('token-1');
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
 });
@@ -68,21 +68,20 @@ it('reports a rotated token', async () => {
   const handler = jest.fn();
   const gateway = createNativePushGateway();
   gateway.onTokenChange(handler);
-  await gateway.register();
+  await gateway.register('token-1');
 
   emitToken('token-2');
 
   expect(handler).toHaveBeenCalledTimes(1);
 });
 
-it('does not report the token event that its own registration causes', async () => {
+it('does not report the token event that a token request causes', async () => {
   const handler = jest.fn();
   const gateway = createNativePushGateway();
   gateway.onTokenChange(handler);
 
-  const registration = gateway.register();
   emitToken('token-1');
-  await registration;
+  await gateway.register('token-1');
   emitToken('token-1');
 
   expect(handler).not.toHaveBeenCalled();

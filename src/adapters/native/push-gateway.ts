@@ -18,12 +18,16 @@ export function createNativePushGateway(): PushGateway {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
-    async register() {
+    async requestToken() {
       const token: string = (await Notifications.getDevicePushTokenAsync()).data;
-      registeredToken = token;
       return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
     },
 
+    async register(token) {
+      registeredToken = token;
+    },
+
+    // The system holds one token for the app, so its API takes none.
     async unregister() {
       registeredToken = null;
       await Notifications.unregisterForNotificationsAsync();

@@ -1,17 +1,20 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
 import {
   PERMISSION_SHEET_SETTING,
+  PUSH_TOKEN_SETTING,
   readAlarmSettings,
   SOUND_SETTING,
 } from '@/database/alarm-settings';
-import { writeSetting } from '@/database/local-settings';
+import { readSetting, writeSetting } from '@/database/local-settings';
 
 import { sessionEnded, sessionStarted } from '../actions';
 import type { AppStartListening } from '../types';
 import {
   localSettingsLoaded,
   permissionSheetAnswered,
+  pushTokenIssued,
   registrationRequested,
   soundSwitched,
 } from './push-slice';
@@ -19,12 +22,15 @@ import {
 function startLifecycleListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: sessionStarted,
-    async effect(_action, { condition, dispatch, extra: { pushGateway } }) {
+    async effect(_action, { condition, dispatch, extra: { database, pushGateway } }) {
       const unsubscribe = pushGateway.onTokenChange(() => dispatch(registrationRequested()));
       await condition(sessionEnded.match);
       unsubscribe();
-      // This fails without a network. The sign-out request, which is retried, also drops the token.
-      await pushGateway.unregister().catch(() => undefined);
+      const token = await readSetting(database, PUSH_TOKEN_SETTING, z.string());
+      if (token !== undefined) {
+        // This fails offline. The sign-out request, which is retried, also drops the token.
+        await pushGateway.unregister(token).catch(() => undefined);
+      }
     },
   });
 
@@ -46,6 +52,12 @@ function startLocalSettingListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: soundSwitched,
     effect: ({ payload }, { extra }) => writeSetting(extra.database, SOUND_SETTING, payload),
+  });
+
+  // After a launch without a network the system issues no token, but sign-out still needs it.
+  startListening({
+    actionCreator: pushTokenIssued,
+    effect: ({ payload }, { extra }) => writeSetting(extra.database, PUSH_TOKEN_SETTING, payload),
   });
 
   // The next user of the phone is asked again.

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { NotificationPermission } from '@/adapters/notification-center';
 import type { LocalAlarmSettings } from '@/database/alarm-settings';
@@ -16,6 +16,8 @@ const initialState: PushState = {
   permission: null,
   hasRegistrationFailed: false,
 };
+
+export const pushTokenIssued = createAction<string>('push/tokenIssued');
 
 export const pushSlice = createSlice({
   name: 'push',

@@ -10,6 +10,7 @@ import type { AppDispatch, AppStartListening, AppThunk, RootState } from '../typ
 import {
   localSettingsLoaded,
   permissionRead,
+  pushTokenIssued,
   registrationFailed,
   registrationRequested,
   registrationSucceeded,
@@ -51,7 +52,12 @@ function updateServerToken(registration: PushRegistration | null): AppThunk<Prom
 async function registerPhone({ dispatch, extra, pause }: ListenerApi): Promise<void> {
   const permission = await pause(extra.notificationCenter.getPermission());
   dispatch(permissionRead(permission));
-  const registration = permission === 'granted' ? await pause(extra.pushGateway.register()) : null;
+  const registration =
+    permission === 'granted' ? await pause(extra.pushGateway.requestToken()) : null;
+  if (registration) {
+    dispatch(pushTokenIssued(registration.token));
+    await pause(extra.pushGateway.register(registration.token));
+  }
   // The request of a cancelled registration could otherwise reach the server after this one.
   await pause(Promise.all(dispatch(api.util.getRunningMutationsThunk())));
   await pause(dispatch(updateServerToken(registration)));

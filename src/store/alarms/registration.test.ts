@@ -1,7 +1,7 @@
 import { createTestAlarmAdapters } from '@/testing/alarm-adapters';
 import { FakeServer } from '@/testing/fake-server';
 import { advanceTime, runAndFlush } from '@/testing/flush';
-import { startTestStore } from '@/testing/store';
+import { startTestStore, stopTestApp } from '@/testing/store';
 
 import { soundSwitched } from './push-slice';
 import { INITIAL_RETRY_DELAY_MS, REGISTRATION_TIMEOUT_MS } from './registration-listener';
@@ -76,7 +76,7 @@ it('retries a refused registration', async () => {
   const { store } = await startTestStore({ adapters: { pushGateway } });
   expect(selectHasRegistrationFailed(store.getState())).toBe(true);
 
-  pushGateway.register.mockResolvedValue({ token: 'push-token-1', platform: 'ios' });
+  pushGateway.register.mockResolvedValue();
   await advanceTime(INITIAL_RETRY_DELAY_MS);
 
   expect(selectHasRegistrationFailed(store.getState())).toBe(false);
@@ -85,7 +85,7 @@ it('retries a refused registration', async () => {
 it('reports a slow registration as failed until it completes', async () => {
   const { pushGateway } = createTestAlarmAdapters();
   const registration = { token: 'push-token-1', platform: 'ios' };
-  pushGateway.register.mockReturnValue(
+  pushGateway.requestToken.mockReturnValue(
     new Promise((resolve) => setTimeout(resolve, 2 * REGISTRATION_TIMEOUT_MS, registration)),
   );
   const { store } = await startTestStore({ adapters: { pushGateway } });
@@ -113,5 +113,17 @@ it('invalidates the token on sign-out', async () => {
 
   await runAndFlush(() => store.dispatch(signOut()));
 
-  expect(adapters.pushGateway.unregister).toHaveBeenCalled();
+  expect(adapters.pushGateway.unregister).toHaveBeenCalledWith('push-token-1');
+});
+
+it('invalidates the token of an earlier launch if the system has issued none since', async () => {
+  const { database } = (await startTestStore()).adapters;
+  await stopTestApp();
+  const { pushGateway } = createTestAlarmAdapters();
+  pushGateway.requestToken.mockReturnValue(new Promise(() => {}));
+  const { store } = await startTestStore({ adapters: { database, pushGateway } });
+
+  await runAndFlush(() => store.dispatch(signOut()));
+
+  expect(pushGateway.unregister).toHaveBeenCalledWith('push-token-1');
 });
