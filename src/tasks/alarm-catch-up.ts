@@ -3,14 +3,18 @@ import type { Device, EventPage } from '@/api';
 import { getAuthorizationHeaders } from '@/api/http-client';
 import { readAlarmSettings } from '@/database/alarm-settings';
 import { createAlarmMessage } from '@/store/alarms/alarm-message';
-import { ACTIVE_ALARMS_QUERY, claimMissedAlarms } from '@/store/alarms/missed-alarms';
+import {
+  ACTIVE_ALARMS_QUERY,
+  claimMissedAlarms,
+  presentClaimedMessage,
+} from '@/store/alarms/missed-alarms';
 
 /** Android drops notifications that an app posts faster than five a second. */
 const MAX_NOTIFICATION_COUNT = 5;
 
 /** Presents the alarms whose push has not reached this phone. */
 async function presentMissedAlarms(adapters: Adapters): Promise<void> {
-  const { createUuid, database, httpClient, notificationCenter, tokenStore } = adapters;
+  const { database, httpClient, notificationCenter, tokenStore } = adapters;
   const token = await tokenStore.read();
   if (token === null || (await notificationCenter.getPermission()) !== 'granted') {
     return;
@@ -31,13 +35,7 @@ async function presentMissedAlarms(adapters: Adapters): Promise<void> {
     )
     .sort((first, second) => Number(second.sound) - Number(first.sound));
   for (const message of messages.slice(0, MAX_NOTIFICATION_COUNT).reverse()) {
-    // As a reminder it still sounds if the app has come to the foreground since the claim.
-    await notificationCenter.present({
-      ...message,
-      sound: message.sound && isSoundOn,
-      kind: 'reminder',
-      notificationId: createUuid(),
-    });
+    await presentClaimedMessage(adapters, message, isSoundOn);
   }
 }
 

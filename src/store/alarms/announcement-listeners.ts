@@ -8,10 +8,11 @@ import {
   sessionEnded,
   sessionStarted,
 } from '../actions';
-import { selectDeviceDetails } from '../devices/selectors';
+import { selectAreDevicesLoaded, selectDeviceDetails } from '../devices/selectors';
 import { selectSessionToken } from '../session/selectors';
 import type { AppStartListening, AppThunk } from '../types';
 import { createAlarmMessage } from './alarm-message';
+import { announceMessage } from './announce-message';
 import { isMessageDelivered, messageAnnounced, messageOpened } from './announcements-slice';
 import { selectHasAudibleAnnouncement, selectIsSoundOn } from './selectors';
 
@@ -26,15 +27,19 @@ function announceOnce(message: PushMessage): AppThunk<Promise<void>> {
     // If the database fails, an alarm that sounds twice is better than a silent one.
     const newIds = await claimAnnouncements(database, [id]).catch(() => [id]);
     if (newIds.length > 0 && selectSessionToken(getState()) === sessionToken) {
-      dispatch(messageAnnounced(message));
+      await dispatch(announceMessage(message));
     }
   };
 }
 
 function announcePush(message: PushMessage): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // A push for an unknown device was sent before a sign-out or before access was lost.
-    if (message.serial === null || selectDeviceDetails(getState(), message.serial)) {
+    // A push for an unlisted device was sent before a sign-out or before access was lost.
+    const isUnlisted =
+      message.serial !== null &&
+      selectAreDevicesLoaded(getState()) &&
+      !selectDeviceDetails(getState(), message.serial);
+    if (!isUnlisted) {
       await dispatch(announceOnce(message));
     }
   };

@@ -127,6 +127,19 @@ describe('catch-up', () => {
     expect(getAnnouncedIds()).toEqual([alarm.id]);
   });
 
+  it('presents a system notification if the app leaves the foreground during the request', async () => {
+    const deliverAlarms = server.delayResponses('GET /alarms');
+    await reconnectWithEvents([alarm]);
+    await adapters.appLifecycle.setForeground(false);
+
+    await runAndFlush(deliverAlarms);
+
+    expect(adapters.notificationCenter.presentedMessages).toMatchObject([
+      { eventId: alarm.id, sound: true },
+    ]);
+    expect(adapters.alarmAudio.startCount).toBe(0);
+  });
+
   it('does not announce the alarms that exist at sign-in', async () => {
     ({ store } = await startTestStore({ server: new FakeServer({ events: [alarm] }) }));
 
@@ -207,6 +220,16 @@ describe('sound', () => {
 
     expect(adapters.alarmAudio.isPlaying).toBe(true);
   });
+});
+
+it('announces a push that arrives before the first device list', async () => {
+  server.delayResponses('GET /devices');
+  await stopTestApp();
+  ({ store, adapters } = await startTestStore({ server }));
+
+  await deliverPush();
+
+  expect(getAnnouncedIds()).toEqual([alarm.id]);
 });
 
 it('dismisses the system notification of an acknowledged alarm', async () => {

@@ -8,7 +8,8 @@ import { selectIsLive } from '../connection/selectors';
 import { selectDeviceDetails } from '../devices/selectors';
 import type { AppStartListening, AppThunk } from '../types';
 import { createAlarmMessage } from './alarm-message';
-import { announcementsExpired, messageAnnounced } from './announcements-slice';
+import { announceMessage } from './announce-message';
+import { announcementsExpired } from './announcements-slice';
 import { ACTIVE_ALARMS_QUERY, claimMissedAlarms } from './missed-alarms';
 import { selectAnnouncements } from './selectors';
 
@@ -53,7 +54,7 @@ export function startCatchUpListener(startListening: AppStartListening): void {
       dispatch(announcementsExpired(listAcknowledgedIds(earlierAnnouncements, activeAlarms)));
       for (const event of (await pause(claimMissedAlarms(extra, activeAlarms))).reverse()) {
         const device = selectDeviceDetails(getState(), event.deviceId);
-        dispatch(messageAnnounced(createAlarmMessage(event, device?.name)));
+        await pause(dispatch(announceMessage(createAlarmMessage(event, device?.name))));
       }
     },
   });

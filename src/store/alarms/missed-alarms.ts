@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters';
+import type { PushMessage } from '@/adapters/push-message';
 import type { Event } from '@/api';
 import { BASELINE_ID, claimAnnouncements } from '@/database/announcements';
 
@@ -18,4 +19,19 @@ export async function claimMissedAlarms(
   const alarms = activeAlarms.filter(({ ackAt }) => ackAt === null);
   const newIds = await claimAnnouncements(database, [BASELINE_ID, ...alarms.map(({ id }) => id)]);
   return newIds.includes(BASELINE_ID) ? [] : alarms.filter(({ id }) => newIds.includes(id));
+}
+
+/** Presents a message whose id has been claimed as a system notification. */
+export function presentClaimedMessage(
+  { createUuid, notificationCenter }: Adapters,
+  message: PushMessage,
+  isSoundOn: boolean,
+): Promise<void> {
+  // With an unclaimed id it still sounds if the app returns to the foreground before it appears.
+  return notificationCenter.present({
+    ...message,
+    sound: message.sound && isSoundOn,
+    kind: message.kind === 'alarm' ? 'reminder' : message.kind,
+    notificationId: createUuid(),
+  });
 }
