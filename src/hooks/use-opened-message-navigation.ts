@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { openedMessageHandled } from '@/store/alarms/announcements-slice';
 import { selectOpenedMessage } from '@/store/alarms/selectors';
 import { selectDeviceDetails } from '@/store/devices/selectors';
 
+import { getRouteSerial } from './route-serial';
 import { useIsLive } from './use-connection';
 import { useAppDispatch, useAppSelector } from './use-store';
 
@@ -28,10 +29,13 @@ export function useOpenedMessageNavigation(): void {
       return;
     }
     const { serial } = device;
-    if (message.kind === 'online') {
-      navigation.navigate('DeviceDashboard', { serial });
-    } else {
-      navigation.navigate('DeviceAlarms', { serial, eventId: message.eventId ?? undefined });
-    }
+    // `navigate` reuses the top screen, which would keep the open sheets of another device.
+    const isSameDevice = getRouteSerial(navigation.getState()?.routes.at(-1)) === serial;
+    const createAction = isSameDevice ? CommonActions.navigate : StackActions.push;
+    navigation.dispatch(
+      message.kind === 'online'
+        ? createAction('DeviceDashboard', { serial })
+        : createAction('DeviceAlarms', { serial, eventId: message.eventId ?? undefined }),
+    );
   }, [device, dispatch, isLive, message, navigation]);
 }

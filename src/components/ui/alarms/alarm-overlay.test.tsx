@@ -7,7 +7,9 @@ import { createAlarm, createPushMessage } from '@/testing/alarm-factories';
 import { createDevice, SERIAL } from '@/testing/factories';
 import { FakeServer } from '@/testing/fake-server';
 import { advanceTime, runAndFlush } from '@/testing/flush';
+import { setSwitch } from '@/testing/interactions';
 import { renderApp } from '@/testing/render-app';
+import { createSiteServer, renderOutputs } from '@/testing/render-dashboard';
 
 import { ACKNOWLEDGE_DELAY_MS } from './alarm-banner';
 
@@ -132,6 +134,19 @@ describe('tapped notification', () => {
     );
 
     expect(navigation.getCurrentRoute().name).toBe('DeviceDashboard');
+  });
+
+  it('does not carry an open confirmation over to the dashboard of another device', async () => {
+    const server = createSiteServer();
+    server.devices.push(createDevice({ serial: 'GATE00000001' }));
+    const { adapters } = await renderOutputs(server);
+    await setSwitch('Pump', true);
+    expect(screen.getByText('Switch Pump to Running?')).toBeOnTheScreen();
+    const message = createPushMessage({ kind: 'online', serial: 'GATE00000001' });
+
+    await runAndFlush(() => adapters.notificationCenter.tapMessage(message));
+
+    expect(screen.queryByText('Switch Pump to Running?')).toBeNull();
   });
 
   it('opens nothing for a device that the user cannot access', async () => {
