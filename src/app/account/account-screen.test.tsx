@@ -58,6 +58,17 @@ it('offers no deletion when its consequences cannot be loaded', async () => {
   expect(screen.getByText(/The server has a problem/)).toBeOnTheScreen();
 });
 
+it('offers the deletion once a second attempt has loaded its consequences', async () => {
+  const { server } = await renderAccount();
+  server.handle(PREVIEW_ROUTE, () => Promise.reject(createApiError(500, 'internalError', '')));
+  await pressButton('Delete account');
+  server.handle(PREVIEW_ROUTE, () => ({ solelyOwnedDevices: [] }));
+
+  await pressButton('Delete account');
+
+  expect(screen.getByText(/none will be removed/)).toBeOnTheScreen();
+});
+
 it('returns to sign-in after the deletion', async () => {
   const { navigation } = await renderAccount();
   await pressButton('Delete account');

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { useLazyGetDeletionPreviewQuery, type DeviceSummary } from '@/api';
+import { getErrorMessage } from '@/api/errors';
 import { Banner } from '@/components/banner';
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Spinner } from '@/components/spinner';
+import { useToast } from '@/components/toast';
 import { useAccountActions } from '@/hooks/use-account-actions';
 import { useIsLive } from '@/hooks/use-connection';
 import { translate } from '@/lang';
@@ -32,14 +34,23 @@ function OwnedDevicesNotice({ devices }: { devices: DeviceSummary[] }): ReactEle
 
 export function DeleteAccountSection(): ReactElement {
   const isLive = useIsLive();
+  const showToast = useToast();
   const { deleteAccount, isDeleting } = useAccountActions();
   const [fetchPreview, { data: preview, isFetching }] = useLazyGetDeletionPreviewQuery();
   const [isConfirming, setIsConfirming] = useState(false);
 
   // Deletion is offered only together with the current list of the devices that it removes.
   async function openConfirmation(): Promise<void> {
-    const { isSuccess } = await fetchPreview();
-    setIsConfirming(isSuccess);
+    const { error } = await fetchPreview();
+    if (error) {
+      showToast({
+        icon: 'alert-circle-outline',
+        title: translate('account.delete.failed'),
+        detail: getErrorMessage(error),
+      });
+    } else {
+      setIsConfirming(true);
+    }
   }
 
   return (
