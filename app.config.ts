@@ -80,7 +80,7 @@ export function createAppConfig(environment: 'development' | 'production'): Expo
 }
 
 export default function createReleaseConfig(): ExpoConfig {
-  // Fails the build, where index.tsx could only fail the launch.
-  requireSecureServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
-  return createAppConfig('production');
+  // index.tsx reads this from `extra`, because Metro's cache can keep an outdated inlined variable.
+  const serverUrl = requireSecureServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
+  return { ...createAppConfig('production'), extra: { serverUrl } };
 }

@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+
 import { createNativeAlarmAdapters } from '@/adapters/native/alarm-adapters';
 import { createNativeCoreAdapters } from '@/adapters/native/core-adapters';
 import { createNativeHistoryAdapters } from '@/adapters/native/history-adapters';
@@ -5,7 +7,7 @@ import { requireSecureServerUrl } from '@/api/server-url';
 import { registerApp } from '@/app/register-app';
 
 registerApp({
-  ...createNativeCoreAdapters(requireSecureServerUrl(process.env.EXPO_PUBLIC_SERVER_URL)),
+  ...createNativeCoreAdapters(requireSecureServerUrl(Constants.expoConfig?.extra?.serverUrl)),
   ...createNativeAlarmAdapters(),
   ...createNativeHistoryAdapters(),
 });

@@ -63,6 +63,10 @@ test('the icons, the splash images and the alarm sound exist', () => {
   ]);
 });
 
+test('the server address is embedded', () => {
+  assert.equal(config.extra.serverUrl, 'https://relaywatch.example');
+});
+
 test('a plain-HTTP server address fails the build', () => {
   assert.throws(
     () => runExpo(INTROSPECT_ARGUMENTS, 'http://relaywatch.example'),

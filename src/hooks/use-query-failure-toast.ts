@@ -1,23 +1,22 @@
-import { isRejectedWithValue, type PayloadAction } from '@reduxjs/toolkit';
 import { useRef } from 'react';
 
-import { api } from '@/api';
-import { getErrorMessage, isServerFailure, type ApiError } from '@/api/errors';
+import { getErrorMessage, isServerFailure } from '@/api/errors';
 import { useToast } from '@/components/toast';
 import { translate } from '@/lang';
 import { syncCompleted } from '@/store/actions';
+import { selectIsLive } from '@/store/connection/selectors';
+import { isQueryFailure, selectHasEarlierResult } from '@/store/query-failures';
 
 import { useActionEffect } from './use-action-effect';
-import { useIsLive } from './use-connection';
+import { useAppStore } from './use-store';
 
-function isQueryFailure(action: unknown): action is PayloadAction<ApiError> {
-  return isRejectedWithValue(action) && action.type === `${api.reducerPath}/executeQuery/rejected`;
-}
-
-/** Reports a query's timeout or 5xx. A missing network has the offline banner instead. */
+/**
+ * Reports a timeout or 5xx that leaves older data on screen. A screen without data has its error
+ * state instead, and a missing network has the offline banner.
+ */
 export function useQueryFailureToast(): void {
+  const store = useAppStore();
   const showToast = useToast();
-  const isLive = useIsLive();
   // The automatic retries of one outage share one toast.
   const isOutageReported = useRef(false);
 
@@ -25,9 +24,14 @@ export function useQueryFailureToast(): void {
     isOutageReported.current = false;
   });
 
-  useActionEffect(isQueryFailure, ({ payload: error }) => {
-    if ((error.code === 'timeout' || isServerFailure(error)) && !isOutageReported.current) {
-      isOutageReported.current = !isLive;
+  useActionEffect(isQueryFailure, ({ payload: error, meta }) => {
+    const isReportable = error.code === 'timeout' || isServerFailure(error);
+    if (
+      isReportable &&
+      !isOutageReported.current &&
+      selectHasEarlierResult(store.getState(), meta.arg)
+    ) {
+      isOutageReported.current = !selectIsLive(store.getState());
       showToast({
         title: translate('connection.refreshFailed'),
         detail: getErrorMessage(error),

@@ -34,8 +34,6 @@ export function createAppStore(adapters: Adapters): AppStore {
 
   return configureStore({
     reducer: rootReducer,
-    // Auto-batching would show a response one frame later than the socket events that follow it.
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: false }),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: adapters },
@@ -45,6 +43,8 @@ export function createAppStore(adapters: Adapters): AppStore {
       })
         .prepend(middleware)
         .concat(api.middleware),
+    // Auto-batching would show a response one frame later than the socket events that follow it.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: false }),
   });
 }
 

@@ -75,13 +75,11 @@ describe('network monitor', () => {
 
 it('migrates and queries through the asynchronous expo-sqlite API', async () => {
   const { executeScript, executeStatement, selectRows } = await openInMemoryDatabase();
-  jest
-    .mocked(openDatabaseAsync)
-    .mockResolvedValue({
-      execAsync: executeScript,
-      runAsync: executeStatement,
-      getAllAsync: selectRows,
-    });
+  jest.mocked(openDatabaseAsync).mockResolvedValue({
+    execAsync: executeScript,
+    runAsync: executeStatement,
+    getAllAsync: selectRows,
+  });
   const { database } = createAdapters();
 
   await writeSetting(database, 'soundOn', false);

@@ -18,6 +18,12 @@ function getLightSwitch() {
   return screen.getByRole('switch', { name: 'Yard light' });
 }
 
+/** toBeChecked reads only `value`, which Android's native switch calls `on`. */
+function isLightSwitchOn() {
+  const { props } = getLightSwitch();
+  return props.value ?? props.on;
+}
+
 function querySpinner() {
   return screen.queryByLabelText('Waiting for device…');
 }
@@ -67,7 +73,7 @@ describe('outcome', () => {
     await server.emit('state', createDeviceState({ outputs: LIGHT_ON }));
     await emitCommandUpdate(server, 'acked');
 
-    expect(getLightSwitch()).toBeChecked();
+    expect(isLightSwitchOn()).toBe(true);
     expect(querySpinner()).toBeNull();
     expect(playHaptic).toHaveBeenLastCalledWith('success');
   });
@@ -77,17 +83,17 @@ describe('outcome', () => {
 
     await emitCommandUpdate(server, 'acked');
 
-    expect(getLightSwitch()).not.toBeChecked();
+    expect(isLightSwitchOn()).toBe(false);
   });
 
   it('reverts the switch after the command timeout', async () => {
     await switchLightOn();
 
     await advanceTime(COMMAND_TIMEOUT_MS - 1);
-    expect(getLightSwitch()).toBeChecked();
+    expect(isLightSwitchOn()).toBe(true);
     await advanceTime(1);
 
-    expect(getLightSwitch()).not.toBeChecked();
+    expect(isLightSwitchOn()).toBe(false);
     expect(screen.getByRole('alert')).toHaveTextContent(/No response from device.*Yard light/);
   });
 
@@ -97,7 +103,7 @@ describe('outcome', () => {
 
     await server.emit('state', createDeviceState({ outputs: LIGHT_ON }));
 
-    expect(getLightSwitch()).toBeChecked();
+    expect(isLightSwitchOn()).toBe(true);
   });
 
   it("reports the device's failure", async () => {
@@ -105,7 +111,7 @@ describe('outcome', () => {
 
     await emitCommandUpdate(server, 'failed');
 
-    expect(getLightSwitch()).not.toBeChecked();
+    expect(isLightSwitchOn()).toBe(false);
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t switch this output/);
   });
 
@@ -117,7 +123,7 @@ describe('outcome', () => {
 
     await switchLightOn(server);
 
-    expect(getLightSwitch()).not.toBeChecked();
+    expect(isLightSwitchOn()).toBe(false);
     expect(screen.getByRole('alert')).toHaveTextContent(/Monitoring only/);
   });
 });

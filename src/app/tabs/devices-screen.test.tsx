@@ -160,6 +160,16 @@ describe('after a server error', () => {
     expect(screen.getByText('Pump station 2')).toBeOnTheScreen();
   });
 
+  it('names the cause once if no devices are cached', async () => {
+    const server = new FakeServer();
+    failDeviceList(server);
+    await renderApp({ server });
+
+    await pressButton('Retry');
+
+    expect(screen.getAllByText(/The server has a problem/)).toHaveLength(1);
+  });
+
   it('loads the devices on Retry if none are cached', async () => {
     const server = new FakeServer();
     failDeviceList(server);

@@ -11,12 +11,14 @@ import { DeviceListTitle } from '@/components/ui/devices/device-list-title';
 import { spacing } from '@/constants/theme';
 import { useDeviceList } from '@/hooks/use-device-list';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useIsWideLayout } from '@/hooks/use-wide-layout';
 import { translate } from '@/lang';
 
 export function DevicesScreen(): ReactElement {
   const { serials, search, refresh } = useDeviceList();
   const pullToRefresh = usePullToRefresh(refresh);
   const contentStyle = useListContentStyle();
+  const isWide = useIsWideLayout();
   const isLoaded = serials !== undefined;
   return (
     <Screen isTopLevel>
@@ -24,7 +26,12 @@ export function DevicesScreen(): ReactElement {
         {...pullToRefresh}
         data={serials}
         keyExtractor={(serial) => serial}
-        renderItem={({ item }) => <DeviceCard serial={item} />}
+        numColumns={isWide ? 2 : 1}
+        renderItem={({ item, index }) => (
+          <View style={isWide && (index % 2 === 0 ? styles.firstColumn : styles.secondColumn)}>
+            <DeviceCard serial={item} />
+          </View>
+        )}
         // Otherwise the list would scroll after a card that moves because its alarm has ended.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
@@ -55,4 +62,6 @@ export function DevicesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   headerItem: { marginBottom: spacing.md },
+  firstColumn: { paddingEnd: spacing.md / 2 },
+  secondColumn: { paddingStart: spacing.md / 2 },
 });

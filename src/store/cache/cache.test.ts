@@ -12,6 +12,7 @@ import { runAndFlush } from '@/testing/flush';
 import { startTestStore, stopTestApp, type TestContext } from '@/testing/store';
 
 import { MAX_CACHED_DASHBOARD_COUNT, MAX_CACHED_EVENT_COUNT } from './selectors';
+import { selectChannels } from '../channels/selectors';
 import { selectIsLive } from '../connection/selectors';
 import { selectDevice, selectDevices } from '../devices/selectors';
 import { MAX_DEVICE_LIST_COUNT } from '../events/slice';
@@ -54,6 +55,12 @@ describe('restoring', () => {
     await context.server.sendHeartbeat();
 
     expect(selectDevice(await restartOffline(context), SERIAL)?.inputs).toBe(9);
+  });
+
+  it('yields the channels of a device that was never opened', async () => {
+    const context = await startTestStore();
+
+    expect(selectChannels(await restartOffline(context), SERIAL)).toEqual(context.server.channels);
   });
 
   it('works again after a launch that never connected', async () => {

@@ -12,6 +12,7 @@ import {
   syncCompleted,
 } from '../actions';
 import { selectCacheEntries } from './selectors';
+import { prefetchChannels } from './thunks';
 import { heartbeatReceived, socketClosed } from '../connection/slice';
 import { pageReceived } from '../events/slice';
 import { selectSessionStatus } from '../session/selectors';
@@ -38,6 +39,11 @@ export function startCacheListeners(startListening: AppStartListening, database:
         await cacheWriter.saveEntries(selectCacheEntries(getState()));
       }
     },
+  });
+
+  startListening({
+    actionCreator: syncCompleted,
+    effect: (_action, { dispatch }) => dispatch(prefetchChannels()),
   });
 
   startListening({

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Channel, Device } from '@/api';
 import { Section, SectionTitle } from '@/components/section';
@@ -8,12 +8,12 @@ import { countChannelsOn } from '@/constants/channels';
 import { spacing } from '@/constants/theme';
 import { useDevice } from '@/hooks/use-device';
 import type { SwitchRequest } from '@/hooks/use-output-switching';
+import { useIsWideLayout } from '@/hooks/use-wide-layout';
 import { translate } from '@/lang';
 
 import { ChannelRow } from './channel-row';
 import { OutputRow } from './output-row';
 
-const SIDE_BY_SIDE_MIN_WIDTH = 700;
 const CHANNEL_KINDS = ['in', 'out'] as const;
 
 type ChannelKind = Channel['kind'];
@@ -91,10 +91,10 @@ export function ChannelLists({
   serial,
   ...listProps
 }: ChannelListProps & { serial: string }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isWide = useIsWideLayout();
   const [selectedKind, setSelectedKind] = useState<ChannelKind>('in');
 
-  if (width / Math.max(fontScale, 1) < SIDE_BY_SIDE_MIN_WIDTH) {
+  if (!isWide) {
     return (
       <View style={styles.stack}>
         <KindSelector serial={serial} value={selectedKind} onChange={setSelectedKind} />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { api } from '@/api';
+import { getErrorMessage, isApiError } from '@/api/errors';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { LoadingState } from '@/components/loading-state';
@@ -22,8 +24,10 @@ export function DeviceListPlaceholder({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const user = useCurrentUser();
+  const { error } = api.endpoints.listDevices.useQueryState();
   if (!isLoaded) {
-    return isOffline ? <ErrorState onRetry={onRetry} /> : <LoadingState />;
+    const message = isApiError(error) ? getErrorMessage(error) : undefined;
+    return isOffline ? <ErrorState message={message} onRetry={onRetry} /> : <LoadingState />;
   }
   if (isSearching) {
     return (

@@ -83,9 +83,9 @@ export function IndicatorGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xs, maxWidth: 440 },
+  grid: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   label: { width: 28, fontSize: 11 },
-  indicator: { flex: 1, aspectRatio: 1, borderRadius: 4 },
+  indicator: { flex: 1, height: 15, borderRadius: 4 },
   groupStart: { marginStart: spacing.xs },
 });
