@@ -2,7 +2,6 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 
 import type { Channel } from '@/api';
 import { ScrollScreen } from '@/components/screen';
-import { PermissionSheet } from '@/components/ui/alarms/permission-sheet';
 import { ChannelDetailSheet } from '@/components/ui/channel-detail/channel-detail-sheet';
 import { ChannelLists } from '@/components/ui/dashboard/channel-lists';
 import { ChannelLoadStatus } from '@/components/ui/dashboard/channel-load-status';
@@ -76,7 +75,6 @@ export function DeviceDashboardScreen({
         channel={detailChannel}
         onClose={() => setDetailChannel(null)}
       />
-      <PermissionSheet />
     </>
   );
 }
