@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
@@ -9,6 +10,7 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {
   BackHandler,
@@ -16,6 +18,7 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  TextInput,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -29,6 +32,8 @@ export const SHEET_ANIMATION = { duration: 240 };
 
 const SHEET_MAX_WIDTH = 560;
 const SCRIM_OPACITY = 0.5;
+/** The handle above the scroll view, plus the error text below a field. */
+const FOCUSED_FIELD_OFFSET = 72;
 
 /** True inside a sheet until it has finished sliding in. */
 export const SheetEnteringContext = createContext(false);
@@ -67,6 +72,33 @@ function useAndroidBackButton(onPress: () => void): void {
   }, [onPress]);
 }
 
+/**
+ * A tall sheet shrinks when the keyboard opens. Android then scrolls the focused field into view by
+ * itself, but iOS leaves it below the sheet's new edge.
+ */
+function useScrollToFocusedField(topInset: number): Ref<BottomSheetScrollViewMethods> {
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => {
+    if (Platform.OS !== 'ios') {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input) {
+        scrollViewRef.current
+          ?.getScrollResponder()
+          .scrollResponderScrollNativeHandleToKeyboard(
+            input,
+            topInset + FOCUSED_FIELD_OFFSET,
+            true,
+          );
+      }
+    });
+    return () => subscription.remove();
+  }, [topInset]);
+  return scrollViewRef;
+}
+
 /** The scrim, gestures and keyboard handling of a `Sheet`. It slides in when it mounts. */
 export function SheetPanel({
   isOpen,
@@ -79,6 +111,8 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const topInset = insets.top + spacing.xl;
+  const scrollViewRef = useScrollToFocusedField(topInset);
   const sheetRef = useRef<BottomSheet>(null);
   const [isEntering, setIsEntering] = useState(true);
   const animatedIndex = useSharedValue(-1);
@@ -116,9 +150,9 @@ export function SheetPanel({
         onChange={() => setIsEntering(false)}
         onClose={onClosed}
         style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
-        topInset={insets.top + spacing.xl}
+        topInset={topInset}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
           <View
             role="dialog"
             aria-modal

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, ScrollView, TextInput } from 'react-native';
 
 import { advanceTime, runAndFlush } from '@/testing/flush';
 import { pressButton } from '@/testing/interactions';
@@ -13,6 +13,7 @@ import { SHEET_ANIMATION } from './sheet-panel';
 jest.useFakeTimers();
 
 const itOnAndroid = Platform.OS === 'android' ? it : () => undefined;
+const itOnIos = Platform.OS === 'ios' ? it : () => undefined;
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 function SheetOwner({ isDismissible }) {
@@ -62,6 +63,21 @@ itOnAndroid('ignores the hardware back button unless it is dismissible', async (
   await pressHardwareBack();
 
   expect(screen.getByText('Pump 1')).toBeOnTheScreen();
+});
+
+itOnIos('scrolls the focused field above the keyboard', async () => {
+  const input = {};
+  const scrollToKeyboard = jest.fn();
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+  ScrollView.prototype.getScrollResponder.mockReturnValueOnce({
+    scrollResponderScrollNativeHandleToKeyboard: scrollToKeyboard,
+  });
+  const addKeyboardListener = jest.spyOn(Keyboard, 'addListener');
+  await openSheet();
+
+  await runAndFlush(Object.fromEntries(addKeyboardListener.mock.calls).keyboardDidShow);
+
+  expect(scrollToKeyboard).toHaveBeenCalledWith(input, expect.any(Number), true);
 });
 
 it('keeps its last content until the closing animation ends', async () => {
