@@ -1,9 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useIsLive } from '@/hooks/use-connection';
-
-import { Button } from './button';
 import { DiscardSheet } from './discard-sheet';
+import { FormFooter } from './form-footer';
 import { Sheet } from './sheet';
 import { OfflineBanner } from './ui/connection/offline-banner';
 
@@ -31,7 +29,6 @@ export function FormSheet({
   children,
   ...headerProps
 }: FormSheetProps): ReactElement {
-  const isLive = useIsLive();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function discardInput(): void {
@@ -47,12 +44,7 @@ export function FormSheet({
         isDismissible={!isSubmitting}
         onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
         footer={
-          <Button
-            label={submitLabel}
-            isLoading={isSubmitting}
-            disabled={!isLive}
-            onPress={onSubmit}
-          />
+          <FormFooter submitLabel={submitLabel} onSubmit={onSubmit} isSubmitting={isSubmitting} />
         }
       >
         <OfflineBanner />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { translate } from '@/lang';
 import { createTextSchema } from '@/validation/text';
 
@@ -42,11 +43,13 @@ export function RenameSheet({
     reset(undefined, { keepDirtyValues: false });
   }
 
-  const submitName = handleSubmit(async ({ name }) => {
+  async function saveName({ name }: { name: string }): Promise<void> {
     if (name === currentName || (await onSave(name))) {
       closeSheet();
     }
-  });
+  }
+
+  const submitName = useFormSubmit(handleSubmit(saveName), formState.isSubmitting);
 
   return (
     <FormSheet

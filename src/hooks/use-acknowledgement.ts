@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import { playHaptic } from '@/components/haptics';
-import { useToast } from '@/components/toast';
 import { translate } from '@/lang';
 import { selectCanAcknowledge } from '@/store/alarms/selectors';
 import { acknowledgeAlarm, acknowledgeAlarms } from '@/store/alarms/thunks';
 
 import { useIsLive } from './use-connection';
+import { useFailureToast } from './use-failure-toast';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 interface Acknowledgement {
@@ -19,7 +18,7 @@ interface Acknowledgement {
 /** Neither function rejects: a failure is shown as a toast. */
 export function useAcknowledgement(): Acknowledgement {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showFailure = useFailureToast();
   const [pendingIds, setPendingIds] = useState<string[]>([]);
 
   async function trackRequest(eventIds: string[], request: Promise<void>): Promise<void> {
@@ -28,11 +27,7 @@ export function useAcknowledgement(): Acknowledgement {
       await request;
       playHaptic('success');
     } catch (error) {
-      showToast({
-        title: translate('alarms.acknowledgeFailed'),
-        detail: getErrorMessage(error),
-        icon: 'alert-circle-outline',
-      });
+      showFailure(translate('alarms.acknowledgeFailed'), error);
     }
     setPendingIds((ids) => ids.filter((id) => !eventIds.includes(id)));
   }

@@ -6,6 +6,8 @@ import { getErrorMessage, isApiError } from '@/api/errors';
 import { playHaptic } from '@/components/haptics';
 import { deviceClaimSchema } from '@/validation/device-claim';
 
+import { useFormSubmit } from './use-form-submit';
+
 const FIELD_BY_ERROR_CODE: Record<string, keyof DeviceClaim> = {
   codeMismatch: 'claimCode',
   alreadyClaimed: 'serial',
@@ -27,19 +29,19 @@ export function useDeviceClaim(): DeviceClaimForm {
     defaultValues: { serial: '', claimCode: '', name: '' },
   });
 
-  const submitClaim = handleSubmit(async (deviceClaim) => {
+  async function sendClaim(deviceClaim: DeviceClaim): Promise<void> {
     const { error } = await claimDevice({ deviceClaim });
     playHaptic(error ? 'error' : 'success');
     if (error) {
       const field = isApiError(error) ? FIELD_BY_ERROR_CODE[error.code] : undefined;
       setError(field ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
     }
-  });
+  }
 
   return {
     control,
     setFocus,
-    submitClaim,
+    submitClaim: useFormSubmit(handleSubmit(sendClaim), formState.isSubmitting),
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,
     errorMessage: formState.errors.root?.message,

@@ -1,6 +1,7 @@
-import { getErrorMessage } from '@/api/errors';
 import { playHaptic } from '@/components/haptics';
 import { useToast } from '@/components/toast';
+
+import { useFailureToast } from './use-failure-toast';
 
 type ReportOutcome = (
   mutation: PromiseLike<{ error?: unknown }>,
@@ -10,16 +11,12 @@ type ReportOutcome = (
 /** Returns a function that toasts the outcome of a mutation and resolves to whether it succeeded. */
 export function useMutationFeedback(): ReportOutcome {
   const showToast = useToast();
+  const showFailure = useFailureToast();
 
   return async (mutation, titles) => {
     const { error } = await mutation;
     if (error) {
-      playHaptic('error');
-      showToast({
-        icon: 'alert-circle-outline',
-        title: titles.failure,
-        detail: getErrorMessage(error),
-      });
+      showFailure(titles.failure, error);
       return false;
     }
     playHaptic('success');

@@ -8,6 +8,8 @@ import { playHaptic } from '@/components/haptics';
 import type { DeviceDetails } from '@/store/devices/slice';
 import { netConfigSchema, type NetConfigValues } from '@/validation/net-config';
 
+import { useFormSubmit } from './use-form-submit';
+
 type SetupStep = { name: 'type' | 'credentials' } | { name: 'progress'; request: PendingNetConfig };
 
 export interface NetConfigForm extends Pick<
@@ -54,7 +56,10 @@ export function useNetConfigForm({
     setFocus,
     step,
     showStep: (name) => setStep({ name }),
-    submitConfig: handleSubmit(sendConfig, () => setStep({ name: 'credentials' })),
+    submitConfig: useFormSubmit(
+      handleSubmit(sendConfig, () => setStep({ name: 'credentials' })),
+      formState.isSubmitting,
+    ),
     hasUnsentInput: Boolean(formState.dirtyFields.ssid || formState.dirtyFields.password),
     isSubmitting: formState.isSubmitting,
     errorMessage: formState.errors.root?.message,

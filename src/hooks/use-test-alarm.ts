@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import type { Delivery } from '@/api';
-import { getErrorMessage } from '@/api/errors';
-import { useToast } from '@/components/toast';
 import { translate } from '@/lang';
 import { isMessageDelivered } from '@/store/alarms/announcements-slice';
 import { sendTestAlarm } from '@/store/alarms/thunks';
 
 import { useActionEffect } from './use-action-effect';
+import { useFailureToast } from './use-failure-toast';
 import { useAppDispatch } from './use-store';
 
 export type TestAlarmStatus =
@@ -22,7 +21,7 @@ function getDeliveryStatus({ state, transport }: Delivery): TestAlarmStatus {
 
 export function useTestAlarm(): { status: TestAlarmStatus; sendAlarm: () => Promise<void> } {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showFailure = useFailureToast();
   const [status, setStatus] = useState<TestAlarmStatus>('idle');
 
   useActionEffect(isMessageDelivered, ({ payload }) => {
@@ -39,11 +38,7 @@ export function useTestAlarm(): { status: TestAlarmStatus; sendAlarm: () => Prom
       setStatus((current) => (current === 'received' ? current : getDeliveryStatus(delivery)));
     } catch (error) {
       setStatus('idle');
-      showToast({
-        title: translate('settings.test.requestFailed'),
-        detail: getErrorMessage(error),
-        icon: 'alert-circle-outline',
-      });
+      showFailure(translate('settings.test.requestFailed'), error);
     }
   }
 

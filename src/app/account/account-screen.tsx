@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DeviceSummary } from '@/api';
+import { AppVersion } from '@/components/app-version';
 import { GroupedCell } from '@/components/grouped-cell';
 import { Screen, useListContentStyle } from '@/components/screen';
 import { SectionTitle } from '@/components/section';
-import { Text } from '@/components/text';
 import { DeleteAccountSection } from '@/components/ui/account/delete-account-section';
 import { MembershipRow } from '@/components/ui/account/membership-row';
 import { ProfileSection } from '@/components/ui/account/profile-section';
@@ -58,9 +57,7 @@ export function AccountScreen(): ReactElement | null {
         ListFooterComponent={
           <View style={styles.footer}>
             <DeleteAccountSection />
-            <Text variant="caption" color="textSecondary" style={styles.version}>
-              {translate('account.version', { version: Constants.expoConfig?.version ?? '' })}
-            </Text>
+            <AppVersion />
           </View>
         }
       />
@@ -76,5 +73,4 @@ export function AccountScreen(): ReactElement | null {
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.lg },
   footer: { gap: spacing.xl, paddingTop: spacing.lg },
-  version: { textAlign: 'center' },
 });

@@ -88,6 +88,16 @@ it('moves the focus to the next field on the return key', async () => {
   expect(focusedInput.props['aria-label']).toBe('Claim code');
 });
 
+it('ignores the return key while the claim is being sent', async () => {
+  const { server } = await renderFilledForm();
+  server.delayResponses(CLAIM_ROUTE);
+  await pressButton('Add device');
+
+  await runAndFlush(() => fireEvent(screen.getByLabelText('Device name'), 'submitEditing'));
+
+  expect(server.getRequests(CLAIM_ROUTE)).toHaveLength(1);
+});
+
 it('disables the claim while the phone is offline', async () => {
   const { server } = await renderFilledForm();
 

@@ -1,13 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { DiscardSheet } from '@/components/discard-sheet';
+import { FormFooter } from '@/components/form-footer';
 import { FormTextField } from '@/components/form-text-field';
 import { ScrollScreen } from '@/components/screen';
 import { ModuleLabelCard } from '@/components/ui/add-device/module-label-card';
 import { OfflineBanner } from '@/components/ui/connection/offline-banner';
-import { useIsLive } from '@/hooks/use-connection';
 import { useDeviceClaim } from '@/hooks/use-device-claim';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useScreenTitle } from '@/hooks/use-screen-title';
@@ -18,7 +16,6 @@ import type { RootScreenProps } from '../routes';
 
 export function AddDeviceScreen({ navigation }: RootScreenProps<'AddDevice'>): ReactElement {
   useScreenTitle(translate('setup.add.title'));
-  const isLive = useIsLive();
   const { control, setFocus, submitClaim, isDirty, isSubmitting, errorMessage, claimedDevice } =
     useDeviceClaim();
   const discardGuard = useDiscardGuard(isDirty && !claimedDevice);
@@ -35,17 +32,12 @@ export function AddDeviceScreen({ navigation }: RootScreenProps<'AddDevice'>): R
   return (
     <ScrollScreen
       footer={
-        <>
-          {errorMessage ? (
-            <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
-          ) : null}
-          <Button
-            label={translate('setup.add.submit')}
-            isLoading={isSubmitting}
-            disabled={!isLive}
-            onPress={submitClaim}
-          />
-        </>
+        <FormFooter
+          submitLabel={translate('setup.add.submit')}
+          onSubmit={submitClaim}
+          isSubmitting={isSubmitting}
+          errorMessage={errorMessage}
+        />
       }
     >
       <OfflineBanner />

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { AppVersion } from '@/components/app-version';
 import { Avatar } from '@/components/avatar';
 import { LargeTitle } from '@/components/large-title';
 import { ListRow } from '@/components/list-row';
 import { ScrollScreen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import { OfflineBanner } from '@/components/ui/connection/offline-banner';
 import { NotificationSection } from '@/components/ui/settings/notification-section';
 import { PushProblemBanner } from '@/components/ui/settings/push-problem-banner';
@@ -36,13 +34,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <NotificationSection />
       <SignOutSection />
-      <Text variant="caption" color="textSecondary" style={styles.version}>
-        {translate('settings.version', { version: Constants.expoConfig?.version ?? '' })}
-      </Text>
+      <AppVersion />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  version: { textAlign: 'center' },
-});

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
+import { FormFooter } from '@/components/form-footer';
 import { FormTextField } from '@/components/form-text-field';
 import { ListRow } from '@/components/list-row';
 import { ScrollScreen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { useIsLive } from '@/hooks/use-connection';
 import type { NetConfigForm } from '@/hooks/use-net-config-form';
 import { translate } from '@/lang';
 
@@ -32,23 +30,17 @@ interface CredentialsStepProps {
 
 export function CredentialsStep({ serial, form }: CredentialsStepProps): ReactElement {
   const { control, setFocus, showStep, submitConfig, isSubmitting, errorMessage } = form;
-  const isLive = useIsLive();
   const netType = useWatch({ control, name: 'netType' });
 
   return (
     <ScrollScreen
       footer={
-        <>
-          {errorMessage ? (
-            <Banner tone="error" icon="alert-circle-outline" message={errorMessage} />
-          ) : null}
-          <Button
-            label={translate('setup.wireless.send')}
-            isLoading={isSubmitting}
-            disabled={!isLive}
-            onPress={submitConfig}
-          />
-        </>
+        <FormFooter
+          submitLabel={translate('setup.wireless.send')}
+          onSubmit={submitConfig}
+          isSubmitting={isSubmitting}
+          errorMessage={errorMessage}
+        />
       }
     >
       <StepHeader
