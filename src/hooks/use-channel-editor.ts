@@ -1,8 +1,6 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
 import { api, type Channel, type ChannelUpdate } from '@/api';
-import { getErrorMessage } from '@/api/errors';
-import { useToast } from '@/components/toast';
 import { ChannelAutosave } from '@/components/ui/channel-editor/channel-autosave';
 import {
   getChannelKey,
@@ -15,6 +13,8 @@ import { appBackgrounded } from '@/store/actions';
 import { selectChannels } from '@/store/channels/selectors';
 
 import { useActionEffect } from './use-action-effect';
+import { useDiscardGuard, type DiscardGuard } from './use-discard-guard';
+import { useFailureToast } from './use-failure-toast';
 import { useAppStore } from './use-store';
 
 export type SaveStatus = 'saving' | 'saved' | 'failed';
@@ -33,6 +33,7 @@ export interface ChannelEditor extends Pick<
   items: EditorItem[];
   /** Whether the last request failed. */
   hasFailed: boolean;
+  discardGuard: DiscardGuard;
 }
 
 function getSaveStatus(draft: ChannelDraft, hasFailed: boolean): SaveStatus {
@@ -47,7 +48,7 @@ function getSaveStatus(draft: ChannelDraft, hasFailed: boolean): SaveStatus {
 
 function useChannelAutosave(serial: string): ChannelAutosave {
   const store = useAppStore();
-  const showToast = useToast();
+  const showFailure = useFailureToast();
 
   // Dispatched on the store, because the last save may outlive the screen.
   async function saveChannels(channelUpdateList: ChannelUpdate[]): Promise<boolean> {
@@ -55,11 +56,7 @@ function useChannelAutosave(serial: string): ChannelAutosave {
       api.endpoints.updateChannels.initiate({ serial, channelUpdateList }, { track: false }),
     );
     if (error) {
-      showToast({
-        icon: 'alert-circle-outline',
-        title: translate('channels.saveFailed'),
-        detail: getErrorMessage(error),
-      });
+      showFailure(translate('channels.saveFailed'), error);
     }
     return !error;
   }
@@ -72,6 +69,20 @@ function useChannelAutosave(serial: string): ChannelAutosave {
       }),
   );
   return autosave;
+}
+
+/** Holds the screen open during a save too, because a failure after it has closed loses the edits. */
+function useUnsavedEditGuard(hasUnsavedEdits: boolean, flushEdits: () => void): DiscardGuard {
+  const guard = useDiscardGuard(hasUnsavedEdits);
+  const leaveScreen = useEffectEvent(guard.onConfirm);
+  useEffect(() => {
+    if (guard.isOpen && hasUnsavedEdits) {
+      flushEdits();
+    } else if (guard.isOpen) {
+      leaveScreen();
+    }
+  }, [guard.isOpen, hasUnsavedEdits, flushEdits]);
+  return guard;
 }
 
 /** Edits are saved after a pause, when the screen closes and when the app leaves the foreground. */
@@ -87,5 +98,8 @@ export function useChannelEditor(serial: string, channels: Channel[]): ChannelEd
     const draft = drafts[key];
     return { key, channel, draft, status: draft && getSaveStatus(draft, hasFailed) };
   });
-  return { items, hasFailed, editChannel, flushEdits, saveNow };
+  const hasUnsavedEdits = items.some(({ status }) => status === 'saving' || status === 'failed');
+  const discardGuard = useUnsavedEditGuard(hasUnsavedEdits, flushEdits);
+
+  return { items, hasFailed, discardGuard, editChannel, flushEdits, saveNow };
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '@/api/http-client';
 import { SAVE_DEBOUNCE_MS } from '@/components/ui/channel-editor/channel-autosave';
 import { createChannel, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer } from '@/testing/fake-server';
@@ -180,6 +181,34 @@ describe('an edit by another owner', () => {
     await advanceTime(SAVE_DEBOUNCE_MS);
 
     expect(getUpdates(server)).toMatchObject([[{ label: 'Door', onText: 'Raised' }]]);
+  });
+});
+
+describe('leaving during a save', () => {
+  async function leaveDuringSave() {
+    const { server, navigation } = await openChannel();
+    const deliverResponses = server.delayResponses(UPDATE_ROUTE);
+    await enterText('Label', 'Door');
+    await pressButton('Done');
+    await runAndFlush(navigation.goBack);
+    return { navigation, deliverResponses };
+  }
+
+  it('closes the screen once the save succeeds', async () => {
+    const { navigation, deliverResponses } = await leaveDuringSave();
+
+    await runAndFlush(deliverResponses);
+
+    expect(navigation.getCurrentRoute().name).toBe('Devices');
+  });
+
+  it('keeps the edit if the save times out', async () => {
+    await leaveDuringSave();
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('button', { name: /Door/ })).toHaveTextContent(/Not saved/);
   });
 });
 

@@ -8,7 +8,6 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useChannelEditor } from '@/hooks/use-channel-editor';
 import { useChannels } from '@/hooks/use-channels';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { translate } from '@/lang';
 
@@ -20,7 +19,6 @@ import { UnloadedScreen } from '../device-settings/unloaded-screen';
 export function ChannelEditorList({ serial }: { serial: string }): ReactElement {
   const { channels, error, refetch } = useChannels(serial);
   const editor = useChannelEditor(serial, channels ?? []);
-  const discardGuard = useDiscardGuard(editor.items.some(({ status }) => status === 'failed'));
   const pullToRefresh = usePullToRefresh(refetch);
   const contentStyle = useListContentStyle();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -46,7 +44,7 @@ export function ChannelEditorList({ serial }: { serial: string }): ReactElement 
         }
       />
       <ChannelEditSheet editor={editor} selectedKey={selectedKey} onSelect={setSelectedKey} />
-      <DiscardSheet {...discardGuard} />
+      <DiscardSheet {...editor.discardGuard} />
     </Screen>
   );
 }
