@@ -14,6 +14,7 @@ const VIEWPORTS = {
 export default defineConfig<ScreenOptions>({
   ...baseConfig,
   testDir: 'e2e/screens',
+  testIgnore: [],
   projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({
     name,
     use: {

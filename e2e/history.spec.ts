@@ -36,7 +36,7 @@ function listVisibleRows({ page }: Phone) {
     rows
       .map((row) => ({
         time: row.textContent.slice(-8),
-        top: Math.round(row.getBoundingClientRect().top),
+        top: row.getBoundingClientRect().top,
       }))
       .filter(({ top }) => top >= 0 && top < innerHeight)
       .sort((first, second) => first.top - second.top),
@@ -80,7 +80,11 @@ test('a live event does not move a scrolled list', async ({ owner, module, openA
   await scrollList(phone, 1200);
   await expect(phone.page.getByTestId('last-operator')).not.toBeInViewport();
   await waitForRendering(phone.page);
-  const rowsBefore = await listVisibleRows(phone);
+  // Rows have fractional heights and a scroll offset does not. A precision of -1 allows under 5 px.
+  const rowsBefore = (await listVisibleRows(phone)).map(({ time, top }) => ({
+    time,
+    top: expect.closeTo(top, -1),
+  }));
 
   await module.setInput(2, true);
 

@@ -22,7 +22,7 @@ test('a new user sets up a site, is alarmed, and finds out who stopped the pump'
   await test.step('sign up and claim the module, typed in lower case with dashes', async () => {
     const { claimCode } = await module.getState();
     await signUp(phone, createEmail(), 'Olivia');
-    await phone.getControl('Add device').first().click();
+    await phone.tap('Add device');
     await phone.submitClaim(
       module.serial.toLowerCase().replace(/....\B/g, '$&-'),
       claimCode,
@@ -62,7 +62,7 @@ test('a new user sets up a site, is alarmed, and finds out who stopped the pump'
 
   await test.step('invite a colleague', async () => {
     await phone.tap(/^Members/);
-    await phone.getControl('Invite member').first().click();
+    await phone.tap('Invite member');
     await phone.fillField('Email', colleagueEmail.toUpperCase());
     await phone.tap(/^Operator/, 'radio');
     await phone.tap('Send invitation');

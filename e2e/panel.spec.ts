@@ -19,6 +19,20 @@ test('an input flipped on the panel changes its dashboard row', async ({
   await expect(phone.getControl('Input 7 – ON')).toBeVisible();
 });
 
+test('a command fails when the panel says so', async ({ owner, module, openApp, page }) => {
+  const phone = await openApp(owner);
+  await page.goto(PANEL_URL);
+  await page.getByLabel(module.serial).getByLabel('Commands').selectOption({ label: 'Fail' });
+  await expect.poll(() => module.getState()).toMatchObject({ commandBehavior: 'fail' });
+  await phone.openDashboard(module);
+  await phone.showOutputs();
+
+  await phone.tap('Output 1', 'switch');
+
+  await expect(phone.getText('The device couldn’t switch this output')).toBeVisible();
+  await expect(phone.getControl('Output 1', 'switch')).not.toBeChecked();
+});
+
 test('the panel shows a name with markup as text', async ({ owner, page }) => {
   const name = '<b>Well</b> & <img src=x>';
   const module = await owner.claimModule(name);

@@ -31,9 +31,8 @@ function readLanAddress(): string | undefined {
   return lanAddress;
 }
 
-async function readFreePort(variableName: string, defaultPort: number): Promise<number> {
-  const { [variableName]: value } = process.env;
-  const port = Number(value || defaultPort);
+async function parseFreePort(variableName: string, value: string): Promise<number> {
+  const port = Number(value);
   if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) {
     exitWithAdvice(`${variableName} must be 1-${MAX_PORT}, got ${value}.`);
   }
@@ -74,10 +73,10 @@ async function main(): Promise<void> {
     exitWithAdvice('Poetry is missing. Run: pipx install poetry && poetry -C server install');
   }
   const lanAddress = readLanAddress();
-  const webPort = await readFreePort('PORT', 8000);
-  const gatewayPort = await readFreePort('GATEWAY_PORT', 7016);
-  const panelPort = await readFreePort('DEV_PANEL_PORT', 8025);
-  const appPort = await readFreePort('DEV_APP_PORT', 8081);
+  const webPort = await parseFreePort('PORT', process.env.PORT || '8000');
+  const gatewayPort = await parseFreePort('GATEWAY_PORT', process.env.GATEWAY_PORT || '7016');
+  const panelPort = await parseFreePort('DEV_PANEL_PORT', process.env.DEV_PANEL_PORT || '8025');
+  const appPort = await parseFreePort('DEV_APP_PORT', process.env.DEV_APP_PORT || '8081');
   const serverUrl = `http://${lanAddress ?? LOOPBACK_ADDRESS}:${webPort}`;
   const panelUrl = `http://${lanAddress ?? LOOPBACK_ADDRESS}:${panelPort}`;
   const appUrl = `http://localhost:${appPort}`;

@@ -17,7 +17,7 @@ test('2. a valid serial and claim code add the device and open Wireless setup', 
   const { claimCode } = await module.getState();
   const phone = await openApp(owner);
 
-  await phone.getControl('Add device').first().click();
+  await phone.tap('Add device');
   await phone.submitClaim(module.serial, claimCode, 'North pump');
 
   await expect(phone.getControl('Wireless setup', 'heading')).toBeVisible();
@@ -32,7 +32,7 @@ test('3. a wrong claim code adds no device', async ({ owner, openApp }) => {
   const wrongCode = claimCode === '000000' ? '000001' : '000000';
   const phone = await openApp(owner);
 
-  await phone.getControl('Add device').first().click();
+  await phone.tap('Add device');
   await phone.submitClaim(module.serial, wrongCode, 'North pump');
 
   await expect(phone.getText('Code does not match')).toBeVisible();

@@ -20,7 +20,7 @@ test('Alarms', async ({ demo, openApp, inspectScreen }) => {
   await phone.openTab('Alarms');
   await inspectScreen('alarms', phone.getText('Still High'));
   await demo.pumpStation.setInput(7, true);
-  await inspectScreen('alarm-banner', phone.page.getByTestId('alarm-banner'));
+  await inspectScreen('alarm-banner', phone.getEnabledBannerButton());
   await phone.tap('Dismiss');
   await phone.tap('Acknowledge all');
   await inspectScreen('alarms-acknowledge-all', phone.getControl('Acknowledge 2 alarms'));

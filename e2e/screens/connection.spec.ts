@@ -73,6 +73,25 @@ test('an offline phone', async ({ demo, openApp, inspectScreen }) => {
   await inspectScreen('alarms-offline', banner);
 });
 
+test('a refused push registration and a render error', async ({
+  owner,
+  module,
+  openApp,
+  inspectScreen,
+}) => {
+  const phone = await openApp();
+  // The panel's own setting would apply to every test that is running.
+  await phone.page.route('**/push-gateway', (route) => route.fulfill({ json: { mode: 'refuse' } }));
+  await phone.signIn(owner.session.user.email);
+  await phone.openTab('Settings');
+  await inspectScreen('settings-push-refused', phone.getText('couldn’t register'));
+  await phone.page.route('**/members', (route) => route.fulfill({ json: [null] }));
+  await phone.openTab('Devices');
+  await phone.openDeviceSettings(module);
+  await phone.tap(/^Members/);
+  await inspectScreen('recovery', phone.getControl('Reopen Relaywatch'));
+});
+
 test('a device that has never reported', async ({ owner, openApp, inspectScreen }) => {
   const module = await SimulatedModule.create();
   await module.setFaults({ linkState: 'down' });

@@ -15,6 +15,15 @@ test('device list and dashboard', async ({ demo, openApp, inspectScreen }) => {
   await inspectScreen('channel-detail', phone.getText('Starts'));
 });
 
+test('a long device list', async ({ demo, openApp, inspectScreen }) => {
+  await Promise.all([1, 2, 3, 4].map((number) => demo.owner.claimModule(`Well ${number}`)));
+  const phone = await openApp(demo.owner);
+  const searchField = phone.page.getByLabel('Search by name or serial');
+  await inspectScreen('devices-search', searchField);
+  await searchField.fill('Tower');
+  await inspectScreen('devices-no-match', phone.getText('No matching devices'));
+});
+
 test('an unanswered command', async ({ demo, openApp, inspectScreen }) => {
   await demo.pumpStation.setFaults({ commandBehavior: 'ignore' });
   const phone = await openApp(demo.owner);

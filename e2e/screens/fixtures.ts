@@ -4,9 +4,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { Account } from '../support/account';
+import { applyColorScheme, type ColorScheme } from '../support/colors';
 import { test as base } from '../support/fixtures';
 import { panel, SimulatedModule } from '../support/panel';
-import { waitForRendering } from '../support/rendering';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -22,7 +22,7 @@ interface Fixtures {
   inspectScreen: (name: string, content: Locator) => Promise<void>;
 }
 
-async function listViolations(page: Page, colorScheme: 'light' | 'dark') {
+async function listViolations(page: Page, colorScheme: ColorScheme) {
   // Legacy mode runs in the page itself, without opening a second one for each check.
   const axe = new AxeBuilder({ page }).setLegacyMode();
   // Only colours differ between the schemes.
@@ -38,6 +38,7 @@ export const test = base.extend<ScreenOptions & Fixtures>({
 
   contextOptions: { reducedMotion: 'reduce' },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   demo: async ({}, provide) => {
     const emails = await panel.request<{ owner: string; viewer: string }>('POST', '/demo-data');
     const owner = await Account.signIn(emails.owner);
@@ -53,9 +54,10 @@ export const test = base.extend<ScreenOptions & Fixtures>({
     await provide(async (name, content) => {
       const page = content.page();
       await expect(content, name).toBeVisible();
+      // A phone has no hover state.
+      await page.mouse.move(0, 0);
       for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await waitForRendering(page);
+        await applyColorScheme(page, colorScheme);
         if (screenshotDirectory) {
           await page.screenshot({
             path: path.join(screenshotDirectory, `${name}.${colorScheme}.png`),

@@ -33,7 +33,7 @@ test('sign-in and an empty account', async ({ openApp, inspectScreen }) => {
 test('Add device and Wireless setup', async ({ owner, openApp, inspectScreen }) => {
   const module = await SimulatedModule.create();
   const phone = await openApp(owner);
-  await phone.getControl('Add device').first().click();
+  await phone.tap('Add device');
   await inspectScreen('add-device', phone.getText('Find the label'));
   await phone.submitClaim('RWZZZZZZZZZZ', '123456', 'North pump');
   await inspectScreen('add-device-wrong-code', phone.getText('Code does not match'));

@@ -31,7 +31,7 @@ for (const [script, { name, displayName, ...channel }] of Object.entries(TEXTS_B
     await phone.openDashboard(module);
 
     await module.setInput(1, true);
-    await inspectScreen(`${script}-alarm-banner`, phone.page.getByTestId('alarm-banner'));
+    await inspectScreen(`${script}-alarm-banner`, phone.getEnabledBannerButton());
     await phone.tap('Dismiss');
     await phone.showOutputs();
     await phone.tap(channel.label, 'switch');

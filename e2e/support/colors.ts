@@ -1,13 +1,41 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import { waitForRendering } from './rendering';
+
+export type ColorScheme = 'light' | 'dark';
+type ColorProperty = 'color' | 'backgroundColor';
 
 // The theme's greys have a slight blue tint. Its colours differ by over 80 between components.
 const MAX_GREY_COMPONENT_RANGE = 30;
 
-export async function isGrey(locator: Locator, property: 'color' | 'backgroundColor') {
+async function readRgb(locator: Locator, property: ColorProperty) {
   const color = await locator.evaluate(
     (element, name) => getComputedStyle(element)[name],
     property,
   );
-  const components = [...color.matchAll(/\d+/g)].slice(0, 3).map(Number);
+  return [...color.matchAll(/\d+/g)].slice(0, 3).map(Number);
+}
+
+export async function isGrey(locator: Locator, property: ColorProperty) {
+  const components = await readRgb(locator, property);
   return Math.max(...components) - Math.min(...components) <= MAX_GREY_COMPONENT_RANGE;
+}
+
+async function readRenderedScheme(page: Page): Promise<ColorScheme> {
+  const components = await readRgb(page.locator('h1').first(), 'color');
+  return Math.min(...components) > 127 ? 'dark' : 'light';
+}
+
+async function emulateScheme(page: Page, colorScheme: ColorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await waitForRendering(page);
+}
+
+/** Retries: Chromium drops the change event if a render reads the media query before it fires. */
+export async function applyColorScheme(page: Page, colorScheme: ColorScheme) {
+  await emulateScheme(page, colorScheme);
+  while ((await readRenderedScheme(page)) !== colorScheme) {
+    await emulateScheme(page, colorScheme === 'dark' ? 'light' : 'dark');
+    await emulateScheme(page, colorScheme);
+  }
 }

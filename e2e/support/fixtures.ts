@@ -30,6 +30,7 @@ function buildStorageState(account: Account | undefined, options: PhoneOptions) 
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   owner: async ({}, provide) => provide(await Account.create('Olivia')),
 
   module: async ({ owner }, provide) => provide(await owner.claimModule()),

@@ -44,6 +44,13 @@ export class Phone {
     return this.page.getByTestId(`channel-row-${kind}-${index}`);
   }
 
+  /** The alarm banner enables its button after a moment, so that a stray tap cannot acknowledge. */
+  getEnabledBannerButton() {
+    return this.page
+      .getByTestId('alarm-banner')
+      .getByRole('button', { name: 'Acknowledge', disabled: false });
+  }
+
   async tap(name: string | RegExp, role: Role = 'button') {
     await this.getControl(name, role).click();
   }

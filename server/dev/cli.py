@@ -1,5 +1,6 @@
 """Runs the server's processes, the simulated modules and the panel until a signal or a crash ends them."""
 
+import logging
 import os
 import shlex
 import signal
@@ -62,6 +63,8 @@ class Options:
 def main(**arguments: Any) -> None:
     options = Options(**arguments)
     set_stop_handler(interrupt_once)
+    # The simulators would warn about each fault that the panel injects.
+    logging.basicConfig(level=logging.ERROR)
     try:
         database = create_scratch_database() if options.scratch else nullcontext(ensure_development_database())
         with suppress(KeyboardInterrupt), database as database_url:
@@ -93,7 +96,10 @@ def run_stack(database_url: str, options: Options) -> None:
             load_demo_data_once(app)
         stack.start(*PROCESS_NAMES)
         modules = ModuleRegistry(app, runner, stack.get_gateway_address())
-        modules.start_new_simulators()
+        try:
+            modules.start_new_simulators()
+        except TimeoutError:
+            raise SystemExit(f"The gateway stored no report. Its log:\n{stack.read_log('gateway')}") from None
         panel = create_panel_app(stack, modules, options.host_names, options.get_origins(options.app_port))
         with BackgroundHttpServer(options.listen_host, options.panel_port, panel):
             follow_logs(stack)

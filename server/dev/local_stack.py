@@ -52,6 +52,8 @@ class LocalStack:
     ) -> None:
         self.database_url = database_url
         self.commands = read_procfile()
+        # Settings for single processes, by name.
+        self.process_environments: dict[str, Mapping[str, str]] = {}
         self._ports = defaultdict(find_free_port, ports)
         self._processes: dict[str, ChildProcess] = {}
         self._resources = ExitStack()
@@ -65,6 +67,8 @@ class LocalStack:
             "PATH": os.pathsep.join([str(Path(sys.executable).parent), os.environ["PATH"]]),
             "PYTHONPATH": str(SERVER_DIRECTORY),
             "PYTHONUNBUFFERED": "1",
+            # READY_LOG_TEXTS are logged at INFO.
+            "LOG_LEVEL": "INFO",
             "DATABASE_URL": database_url,
             "SECRET_KEY": secrets.token_hex(32),
             "HOST": LOOPBACK_HOST,
@@ -163,7 +167,8 @@ class LocalStack:
             "PORT": str(self.get_port(name if process_type == "web" else "web")),
             "GATEWAY_PORT": str(self.get_port(name if process_type == "gateway" else "gateway")),
         }
-        return ChildProcess(self.commands[process_type], self.environment | port_settings, self.get_log_path(name))
+        environment = {**self.environment, **port_settings, **self.process_environments.get(name, {})}
+        return ChildProcess(self.commands[process_type], environment, self.get_log_path(name))
 
     def _wait_until_ready(self, name: str) -> None:
         process = self._processes[name]

@@ -46,6 +46,7 @@ class ModuleRegistry:
             with self.app.app_context():
                 devices = db.session.scalars(select(Device).where(Device.serial.not_in(list(self.simulators))))
                 new_simulators = [self._create_simulator(device) for device in devices if is_simulated(device)]
+                db.session.commit()
             for simulator in new_simulators:
                 self.simulators[simulator.serial] = simulator
                 self.runner.start_simulator(simulator)
@@ -53,7 +54,7 @@ class ModuleRegistry:
                 self.runner.wait_until_synced(simulator)
 
     def _create_simulator(self, device: Device) -> DeviceSimulator:
-        return DeviceSimulator(
+        simulator = DeviceSimulator(
             device.serial,
             derive_secret(device.serial),
             self._gateway_address,
@@ -62,3 +63,6 @@ class ModuleRegistry:
             net_type=device.net_type or "wifi",
             wired_bus=self.wired_bus,
         )
+        # Demo history belongs to the first boot, so that it does not end in "Device restarted".
+        device.boot_id = device.boot_id or simulator.boot_id
+        return simulator
