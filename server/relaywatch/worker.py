@@ -7,6 +7,7 @@ import gevent
 from celery import Celery, Task, signals
 from celery.beat import ScheduleEntry, Scheduler
 from celery.schedules import crontab
+from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import make_url, text
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -44,10 +45,21 @@ class ReconnectingScheduler(Scheduler):
             super().apply_entry(entry, connection.Producer(auto_declare=False))
 
 
-app = Celery(
-    "relaywatch", broker=settings.celery_broker_url or f"sqla+{settings.database_url}", task_cls=AppContextTask
-)
+class DatabaseTransport(Transport):
+    """A connection that ends during a poll raises PendingRollbackError, on which kombu's transport stops the worker."""
+
+    connection_errors = (SQLAlchemyError,)  # type: ignore[assignment]  # The stubs allow only OperationalError.
+
+
+app = Celery("relaywatch", broker=settings.celery_broker_url, task_cls=AppContextTask)
 app.set_default()
+if uses_database_broker:
+    app.conf.update(
+        # kombu would take the part before a "+" for the name of the transport.
+        broker_url=settings.database_url.replace("+psycopg", "", 1),
+        broker_transport=f"{__name__}:DatabaseTransport",
+        broker_transport_options={"connect_args": CONNECTION_OPTIONS},
+    )
 
 
 @app.task
@@ -61,7 +73,6 @@ def purge_broker() -> None:
 app.conf.update(
     task_ignore_result=True,
     broker_connection_max_retries=None,
-    broker_transport_options={"connect_args": CONNECTION_OPTIONS} if uses_database_broker else {},
     beat_scheduler=ReconnectingScheduler,
     beat_schedule={
         task.name: {"task": task.name, "schedule": schedule}

@@ -2,22 +2,16 @@ import os
 import signal
 from uuid import uuid4
 
-from sqlalchemy import text
-
-from dev.waiting import wait_until
 from relaywatch.database import db
 from relaywatch.members.access import lock_devices
-
-IS_BLOCKING = text(
-    "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
-)
+from tests.locks import wait_for_blocked_backend
 
 
 def suspend_web_with_device_lock(stack, client, serial):
     """The command's backend waits for the lock, and gets it once its process is suspended."""
     lock_devices(serial)
     client.emit("command", {"serial": serial, "cmdId": str(uuid4()), "outputIndex": 1, "value": True})
-    wait_until(lambda: db.session.scalar(IS_BLOCKING))
+    wait_for_blocked_backend()
     os.killpg(stack.get_pid("web"), signal.SIGSTOP)
     db.session.commit()
 

@@ -1,11 +1,12 @@
 from contextlib import contextmanager
 
-from sqlalchemy import select, text
+from sqlalchemy import func, select, text
 
 from dev.scratch_database import execute_database_statement
 from dev.waiting import wait_until
 from relaywatch.database import db, get_database_time
 from relaywatch.health.models import Heartbeat
+from tests.locks import wait_for_blocked_backend
 
 TERMINATE_OTHER_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -39,3 +40,15 @@ def test_sweeps_resume_after_a_database_outage(stack):
 
     # The first sweep can come from a task that was queued before the outage.
     assert wait_for_next_sweep() < wait_for_next_sweep()
+
+
+def test_worker_reconnects_when_its_connection_ends_during_a_broker_poll(stack):
+    stack.kill("beat")
+    stack.start("worker")
+    db.session.execute(text("LOCK TABLE kombu_message"))
+
+    db.session.execute(select(func.pg_terminate_backend(wait_for_blocked_backend())))
+    db.session.commit()
+
+    stack.start("beat")
+    assert wait_for_next_sweep()
