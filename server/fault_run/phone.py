@@ -6,8 +6,6 @@ from contextlib import suppress
 from queue import Empty, SimpleQueue
 from typing import NamedTuple, Self
 
-from socketio.exceptions import SocketIOError
-
 from dev.api_client import ApiClient, SocketEvent
 from fault_run.checker.evidence import Payload, SentCommand
 from fault_run.provisioning import Operator
@@ -47,7 +45,8 @@ class Phone:
 
     def _reconnect_until_stopped(self) -> None:
         while not self._stop_requested.wait(RECONNECT_DELAY_SEC):
-            with suppress(OSError, SocketIOError), ApiClient(self._base_url, self.operator.session_token) as client:
+            # A link that fails at any byte can raise an error of the HTTP, WebSocket or Socket.IO library.
+            with suppress(Exception), ApiClient(self._base_url, self.operator.session_token) as client:
                 client.connect_socket()
                 self.connection_logs.append(ConnectionLog(client.get("/devices"), client.events))
                 self._emit_commands(client)

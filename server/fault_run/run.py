@@ -7,6 +7,8 @@ from functools import partial
 from pathlib import Path
 from random import Random
 
+import requests
+
 from dev.api_client import ApiClient
 from dev.waiting import wait_until
 from fault_run.checker import check_device
@@ -60,13 +62,23 @@ def inject_fault(system: System, scheduled_fault: ScheduledFault) -> None:
 
 def check_until_consistent(system: System) -> tuple[list[DeviceEvidence], list[Violation]]:
     """Repeat the check while retries can still complete, so that the result does not depend on the machine's speed."""
-    with ApiClient(system.stack.get_url()) as client:
-        wait_until(lambda: client.request("GET", "/health").ok, RECOVERY_TIMEOUT_SEC)
     deadline = time.monotonic() + CATCH_UP_TIMEOUT_SEC
     while True:
         is_last_check = time.monotonic() > deadline
-        evidence = collect_evidence(system)
+        evidence = wait_until(partial(try_collect_evidence, system), RECOVERY_TIMEOUT_SEC)
         violations = [violation for device in evidence for violation in check_device(device)]
         if is_last_check or not violations:
             return evidence, violations
         time.sleep(CHECK_INTERVAL_SEC)
+
+
+def try_collect_evidence(system: System) -> list[DeviceEvidence] | None:
+    """Return None while `/health` reports a stalled loop or a request fails."""
+    try:
+        with ApiClient(system.stack.get_url()) as client:
+            client.get("/health")
+        return collect_evidence(system)
+    except requests.RequestException as error:
+        print(f"Waiting for the server: {error}", flush=True)
+        time.sleep(CHECK_INTERVAL_SEC)
+        return None

@@ -32,6 +32,6 @@ def check_command_results(device: DeviceEvidence) -> Iterator[Violation]:
         if result["state"] == "pending":
             yield Violation("wrong command result", device.serial, f"cmdId {command.cmd_id} is still pending")
         if result["ackAt"] and command.value not in output_values:
-            yield Violation("wrong command result", device.serial, f"cmdId {command.cmd_id} is confirmed but never ran")
+            yield Violation("wrong command result", device.serial, f"cmdId {command.cmd_id} is wrongly confirmed")
         if (event_count := event_counts[result["sentAt"]]) != 1:
             yield Violation("wrong command result", device.serial, f"cmdId {command.cmd_id} has {event_count} events")
