@@ -1,6 +1,7 @@
 """Converts every exception in a request or a socket event to the one error shape."""
 
 import logging
+import re
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
@@ -22,6 +23,8 @@ from relaywatch.schemas import ErrorSchema
 
 logger = logging.getLogger(__name__)
 
+GENERIC_SUBJECT = re.compile(r"^(Input|String|Value|List|Field)(?= should | required)")
+
 ErrorResponse = tuple[dict[str, Any], int, dict[str, Any]]
 
 
@@ -40,7 +43,10 @@ def convert_exception(error: Exception) -> ApiError:
 
 
 def build_validation_error(fields: dict[str, str]) -> InvalidInputError:
-    return InvalidInputError("invalidInput", next(iter(fields.values())), fields)
+    """The message is that of the first field, with its name in place of pydantic's generic subject."""
+    path, message = next(iter(fields.items()))
+    names = [part for part in path.split(".") if part.isalpha()]
+    return InvalidInputError("invalidInput", GENERIC_SUBJECT.sub(names[-1] if names else "The body", message), fields)
 
 
 def serialize_error(error: ApiError) -> dict[str, Any]:

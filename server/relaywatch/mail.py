@@ -11,6 +11,7 @@ from flask_mail import Connection, Mail, Message
 
 from relaywatch.config import Settings
 from relaywatch.errors import UnavailableError
+from relaywatch.schemas import encode_email
 
 logger = logging.getLogger(__name__)
 
@@ -52,7 +53,7 @@ def encode_subject(subject: str) -> str:
 def send_mail(recipient: str, subject: str, body: str) -> None:
     """Return once the mail server has accepted the message. Raises OSError, the base class of smtplib's errors."""
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(Message(encode_subject(subject), recipients=[recipient], body=body))
+        connection.send(Message(encode_subject(subject), recipients=[encode_email(recipient)], body=body))
 
 
 def send_requested_mail(recipient: str, subject: str, body: str) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import joinedload
 
 from relaywatch.auth.models import User
-from relaywatch.commands.models import Command
+from relaywatch.commands.models import IS_PENDING, Command
 from relaywatch.database import db, fetch_dicts
 from relaywatch.devices.models import Device, is_online
 from relaywatch.devices.schemas import DeviceSchema, DeviceStateSchema
@@ -54,7 +54,7 @@ ALARM_SUMMARY_ROWS = (
 PENDING_COMMANDS = (
     select(Command)
     .join(Membership, Membership.device_id == Command.serial)
-    .where(Command.state == "pending")
+    .where(IS_PENDING)
     .order_by(Command.output_index)
 )
 

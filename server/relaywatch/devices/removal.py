@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from relaywatch.alarms.service import delete_device_alarms
 from relaywatch.auth.models import User
@@ -13,10 +13,10 @@ from relaywatch.devices.config_version import publish_config_change
 from relaywatch.devices.models import Device
 from relaywatch.events.models import Event
 from relaywatch.events.service import delete_device_events
-from relaywatch.members.access import lock_devices, require_owner
+from relaywatch.members.access import require_owner
 from relaywatch.members.models import Membership
 from relaywatch.net_config.service import delete_net_config
-from relaywatch.pairing.service import unpair_device
+from relaywatch.pairing.service import lock_devices_with_partners, unpair_device
 from relaywatch.realtime.publisher import publish_membership_change
 
 
@@ -33,13 +33,6 @@ def delete_channel_history(*serials: str) -> None:
     Input and output events are never updated, so no holder of a device lock can be waiting for these rows.
     """
     db.session.execute(delete(Event).where(Event.device_id.in_(serials), Event.type.in_(["input", "output"])))
-
-
-def lock_devices_with_partners(*serials: str) -> None:
-    partner_serials = select(Device.serial).where(Device.partner_serial.in_(serials))
-    lock_devices(*serials, *db.session.scalars(partner_serials))
-    # A pairing may have changed while the first call waited; now it cannot.
-    lock_devices(*db.session.scalars(partner_serials))
 
 
 def reset_device(device: Device, user: User, now: datetime) -> None:

@@ -24,20 +24,20 @@ class Throttle:
         self.request_counts: Counter[str] = Counter()
         self.semaphores: WeakValueDictionary[str, Semaphore] = WeakValueDictionary()
 
-    def count_request(self, client: str) -> None:
-        """Raise if `client`, a session token or an IP address, is over the limit."""
+    def count_request(self, token: str | None) -> None:
+        """Raise if the session, or without a token the client's network, is over the limit."""
         now = time.monotonic()
         if now >= self.window_end:
             self.window_end = now + WINDOW_SEC
             self.request_counts.clear()
-        key = hash_token(client)
+        key = hash_token(token) if token else get_client_network()
         self.request_counts[key] += 1
         if self.request_counts[key] > MAX_REQUESTS_PER_WINDOW:
             raise build_throttle_error(math.ceil(self.window_end - now))
 
     def admit_request(self) -> None:
         token = request.authorization.token if request.authorization else None
-        self.count_request(token or get_client_network())
+        self.count_request(token)
         # Receive the body now, so that a slow upload holds no database connection.
         request.get_data()
         if token:

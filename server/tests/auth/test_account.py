@@ -1,7 +1,10 @@
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from relaywatch.auth import account
 from relaywatch.auth.models import User
 from relaywatch.database import db
+from relaywatch.members.models import Membership
+from relaywatch.pairing.service import lock_devices_with_partners
 from tests import factories
 
 
@@ -61,6 +64,22 @@ def test_deletion_passes_a_shared_device_to_the_other_owner(owner_client, device
     owner_client.delete("/me")
 
     assert device.owner_id == other_owner.id
+
+
+def test_deletion_keeps_the_history_of_a_device_that_gains_an_owner_meanwhile(monkeypatch, owner_client, device):
+    operator = factories.create_member(device, "operator")
+    event = factories.create_event(device, type="input")
+    event_path = f"/events/{event.id}"
+
+    def promote_before_locking(*serials):
+        with db.engine.begin() as other_connection:
+            other_connection.execute(update(Membership).values(role="owner"))
+        lock_devices_with_partners(*serials)
+
+    monkeypatch.setattr(account, "lock_devices_with_partners", promote_before_locking)
+    owner_client.delete("/me")
+
+    assert factories.create_client(operator).get(event_path).status_code == 200
 
 
 def test_deletion_erases_the_name_from_history(now, owner_client, device):

@@ -64,7 +64,12 @@ def test_code_may_contain_separators(request_code, verify_code):
 
 @pytest.mark.parametrize(
     ("email", "expected_recipient"),
-    [("ops@plant.local", "ops@plant.local"), ("ops@müller.de", "ops@xn--mller-kva.de")],
+    [
+        ("ops@plant.local", "ops@plant.local"),
+        ("ops@müller.de", "ops@xn--mller-kva.de"),
+        ("ops@faß.example", "ops@xn--fa-hia.example"),
+        ("ops@\u05d0\u05d11.example", "ops@xn--1-zhcd.example"),
+    ],
 )
 def test_code_reaches_internal_and_international_domains(request_code, mail_sink, email, expected_recipient):
     request_code(email)
@@ -73,7 +78,14 @@ def test_code_reaches_internal_and_international_domains(request_code, mail_sink
 
 
 @pytest.mark.parametrize(
-    "email", ["ada", "a@example.com\r\nBcc: b@example.com", "a@example.com, b@example.com", "ü@a.de"]
+    "email",
+    [
+        "ada",
+        "a@example.com\r\nBcc: b@example.com",
+        "a@example.com, b@example.com",
+        "ü@a.de",
+        "=?utf-8?q?b?=@example.com",
+    ],
 )
 def test_invalid_address_is_refused(client, mail_sink, email):
     response = client.post("/auth/request-code", json={"email": email})

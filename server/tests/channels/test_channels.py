@@ -38,6 +38,11 @@ def test_label_is_trimmed(put_channels):
     assert put_channels(build_channel_update(label="  Door ")).json[2]["label"] == "Door"
 
 
+@pytest.mark.parametrize("label", ["\u200b", "\u3164", "\ufeff \u2060"])
+def test_invisible_label_is_refused(put_channels, label):
+    assert put_channels(build_channel_update(label=label)).status_code == 422
+
+
 @pytest.mark.parametrize("character", ["a", "水", "🚰", "e\u0301"])
 def test_label_limit_counts_characters_in_any_script(put_channels, character):
     assert put_channels(build_channel_update(label=character * 24)).status_code == 200

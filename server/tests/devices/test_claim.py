@@ -65,6 +65,18 @@ def test_claim_accepts_lower_case_spaces_and_dashes(owner_client):
     assert claim_device(owner_client, " ab12-cd34 ef56", "123 456").json["serial"] == "AB12CD34EF56"
 
 
+@pytest.mark.parametrize("claim_code", ["\u202a123456\u202c", "123\u2212456", "123\u30fc456"])
+def test_claim_ignores_invisible_characters_and_other_dashes(owner_client, serial, claim_code):
+    assert claim_device(owner_client, serial, claim_code).status_code == 200
+
+
+def test_malformed_serial_and_code_are_explained(owner_client):
+    assert claim_device(owner_client, "AB12", "12345").json["fields"] == {
+        "serial": "A serial number has 12 letters and digits",
+        "claimCode": "The code has 6 digits",
+    }
+
+
 def test_wrong_code_adds_no_device(owner_client, serial):
     response = claim_device(owner_client, serial, WRONG_CODE)
 

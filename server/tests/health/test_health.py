@@ -1,11 +1,16 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from relaywatch.app import create_app
 from relaywatch.config import get_settings
 from relaywatch.database import db
 from relaywatch.health.service import record_heartbeat
+from relaywatch.notifications.attempts import record_success
+from relaywatch.notifications.models import Delivery
+from relaywatch.notifications.outbox import Notification, enqueue_notifications
+from tests import factories
 from tests.web_fixtures import get_error
 
 
@@ -31,6 +36,20 @@ def test_health_names_a_stalled_loop(app, now, name, age_sec):
 
     assert (response.status_code, response.json["stalled"]) == (503, [name])
     assert "serverTime" in response.json
+
+
+@pytest.mark.usefixtures("_record_heartbeats")
+@pytest.mark.parametrize(
+    ("age_minutes", "sent_count", "expected_stalled"), [(4, 0, []), (6, 1, []), (6, 0, ["outbox"])]
+)
+def test_outbox_is_stalled_when_an_alarm_reaches_nobody(app, now, device, age_minutes, sent_count, expected_stalled):
+    factories.create_member(device, "operator")
+    alarm = factories.create_event(device, type="alarm", severity="alarm")
+    enqueue_notifications([Notification("alarm", alarm, alarm.text)], now - timedelta(minutes=age_minutes))
+    for delivery in db.session.scalars(select(Delivery).limit(sent_count)).all():
+        record_success(delivery)
+
+    assert app.test_client().get("/health").json["stalled"] == expected_stalled
 
 
 def test_loop_that_never_ran_is_stalled(app):

@@ -32,6 +32,13 @@ def test_other_sessions_are_unaffected(owner):
     assert factories.create_client(owner).get("/me").status_code == 200
 
 
+@pytest.mark.usefixtures("exhausted_client")
+def test_token_that_equals_an_address_does_not_count_for_that_network(app):
+    app.test_client().get("/me", headers={"Authorization": "Bearer 192.0.2.7"})
+
+    assert app.test_client().get("/me", environ_base={"REMOTE_ADDR": "192.0.2.7"}).status_code == 401
+
+
 def test_limit_ends_with_the_window(exhausted_client):
     throttle.get_throttle().window_end = 0
 

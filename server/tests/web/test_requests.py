@@ -30,6 +30,14 @@ def test_malformed_authorization_is_unauthorized(app, header):
     assert get_error(app.test_client().get("/me", headers={"Authorization": header})) == (401, "unauthorized")
 
 
+@pytest.mark.parametrize(
+    ("body", "expected_message"),
+    [({}, "displayName required"), ({"displayName": "x" * 33}, "displayName should have at most 32 characters")],
+)
+def test_validation_message_names_the_field(owner_client, body, expected_message):
+    assert owner_client.patch("/me", json=body).json["message"] == expected_message
+
+
 def test_routing_errors_have_the_error_shape(owner_client):
     assert get_error(owner_client.get("/unknown")) == (404, "notFound")
     assert get_error(owner_client.put("/devices")) == (405, "methodNotAllowed")
