@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import time
 from uuid import UUID
 
 from relaywatch.device_client.channel_io import ChannelIo, ChannelIoError, ErrorCode, OutputWrite, Reading
@@ -10,6 +11,8 @@ from relaywatch.protocol import get_channel_value
 
 # A module can answer a write before its output status has changed.
 READ_BACK_DELAYS_SEC = (0, 0.05, 0.1)
+# After failed reads of this duration, the gateway is told that changes may be missing.
+MAX_READ_GAP_SEC = 10
 
 logger = logging.getLogger(__name__)
 
@@ -22,6 +25,7 @@ class ChannelController:
         self._reported_reading: Reading | None = None
         self.is_report_requested = False
         self._has_read_failed = False
+        self._last_read_time = time.monotonic()
         # Every report carries a fresh reading, so a command's result waits here for the next one.
         self._command_results: dict[UUID, ErrorCode | None] = {}
 
@@ -102,5 +106,8 @@ class ChannelController:
             return None
         if self._has_read_failed:
             logger.info("read succeeded, reports are resumed")
+            if time.monotonic() - self._last_read_time >= MAX_READ_GAP_SEC:
+                self._reports.skip_seq()
         self._has_read_failed = False
+        self._last_read_time = time.monotonic()
         return reading

@@ -1,4 +1,5 @@
 import asyncio
+from bisect import bisect_right
 from collections import deque
 from uuid import UUID
 
@@ -36,6 +37,10 @@ class ReportBuffer:
         self._reports.append(report)
         self._report_added.set()
 
+    def skip_seq(self) -> None:
+        """Leave a gap in `seq`, so that the gateway treats the state before the next report as unknown."""
+        self.last_seq += 1
+
     def acknowledge_reports(self, seq: int) -> None:
         """Drop every report up to and including `seq`."""
         while self._reports and self._reports[0].seq <= seq:
@@ -43,7 +48,7 @@ class ReportBuffer:
 
     async def wait_for_report(self, after_seq: int) -> ReportFrame:
         """Return the oldest buffered report whose seq exceeds `after_seq`."""
-        while not self._reports or self.last_seq <= after_seq:
+        while not self._reports or self._reports[-1].seq <= after_seq:
             self._report_added.clear()
             await self._report_added.wait()
-        return self._reports[max(0, after_seq + 1 - self._reports[0].seq)]
+        return self._reports[bisect_right(self._reports, after_seq, key=lambda report: report.seq)]
