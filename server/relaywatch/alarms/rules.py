@@ -52,8 +52,10 @@ def update_rules(device: Device, user: User, updates: Sequence[AlarmRuleUpdateSc
     for change in changes:
         rule = rules[change.input_index]
         channel = db.session.get_one(Channel, (device.serial, "in", rule.input_index))
-        text = f"{channel.label} alarm rule: {describe_rule(rule, channel)} → {describe_rule(change, channel)}"
-        log_config_event(device.serial, user, text, now, channel=channel)
+        # The other fields of a rule without a trigger have no effect.
+        if rule.trigger != "none" or change.trigger != "none":
+            text = f"{channel.label} alarm rule: {describe_rule(rule, channel)} → {describe_rule(change, channel)}"
+            log_config_event(device.serial, user, text, now, channel=channel)
         update_rule(rule, change, device, now)
     if changes:
         publish_config_change(device)

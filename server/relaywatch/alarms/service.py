@@ -17,7 +17,7 @@ from relaywatch.events.models import IS_LISTED_ALARM, Event
 from relaywatch.events.queries import NEWEST_FIRST, list_alarm_events
 from relaywatch.events.schemas import EventPageSchema
 from relaywatch.events.service import log_channel_event
-from relaywatch.members.access import lock_devices, reject_viewer, require_member
+from relaywatch.members.access import list_member_serials, lock_devices, reject_viewer, require_member
 from relaywatch.members.models import Membership
 from relaywatch.notifications.service import delete_device_notifications, notify_input_alarms
 from relaywatch.realtime.publisher import publish_alarm, publish_device_updated, publish_event
@@ -86,10 +86,7 @@ def clear_alarm(alarm: Event, at: datetime) -> None:
 
 
 def list_alarms(user: User, query: AlarmQuerySchema) -> EventPageSchema:
-    if query.serial is None:
-        serials = db.session.scalars(select(Membership.device_id).where(Membership.user_id == user.id)).all()
-    else:
-        serials = [require_member(user, query.serial).device_id]
+    serials = [require_member(user, query.serial).device_id] if query.serial else list_member_serials(user.id)
     return list_alarm_events(serials, query.active_only, query)
 
 

@@ -57,3 +57,10 @@ def test_one_invalid_or_repeated_rule_rejects_the_whole_update(owner_client, rul
 
     assert response.status_code == 422
     assert owner_client.get(rules_url).json[0]["trigger"] == "none"
+
+
+def test_change_to_a_rule_without_a_trigger_logs_nothing(owner_client, rules_url):
+    rule = {"inputIndex": 1, "trigger": "none", "debounceSec": 5, "severity": "info", "sound": False}
+
+    assert owner_client.put(rules_url, json=[rule]).json[0]["debounceSec"] == 5
+    assert list_events("config") == []
