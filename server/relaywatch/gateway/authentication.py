@@ -8,8 +8,8 @@ from datetime import datetime
 import gevent
 from flask import Flask
 from gevent.event import Event
-from gevent.queue import Queue
-from sqlalchemy import select
+from pydantic_core import to_json
+from sqlalchemy import select, text
 
 from relaywatch.database import db
 from relaywatch.devices.models import Device
@@ -29,6 +29,16 @@ MAX_BATCH_SIZE = 250
 AUTHENTICATION_TIMEOUT_SEC = 14
 LOCK_RETRY_DELAY_SEC = 0.05
 
+DETAIL_NAMES = {"firmware", "net_type", "supports_wireless_setup", "supports_wired_pair"}
+# The ORM would wait for the event loop once for each row, behind the TLS handshakes of all other devices.
+UPDATE_DEVICES = text("""
+    UPDATE devices
+    SET connection_id = new.connection_id, firmware = new.firmware, net_type = new.net_type,
+        supports_wireless_setup = new.supports_wireless_setup, supports_wired_pair = new.supports_wired_pair
+    FROM json_populate_recordset(CAST(NULL AS devices), :rows) AS new
+    WHERE devices.serial = new.serial
+""")
+
 
 @dataclass(slots=True)
 class Handshake:
@@ -46,7 +56,8 @@ class Authenticator:
         self._connections = connections
         self._clock = clock
         self._dispatcher = dispatcher
-        self._handshakes: Queue[Handshake] = Queue(MAX_BATCH_SIZE)
+        self._waiting_handshakes: dict[Connection, Handshake] = {}
+        self._has_handshakes = Event()
 
     def authenticate_connection(self, connection: Connection, hello: HelloFrame) -> None:
         """Wait until the connection has been welcomed and registered, or has been refused and shut down."""
@@ -55,27 +66,36 @@ class Authenticator:
             while not self._attempt_handshake(handshake):
                 gevent.sleep(LOCK_RETRY_DELAY_SEC)
             return
+        self._waiting_handshakes.pop(connection, None)
         connection.abort(UNAVAILABLE)
 
     def _attempt_handshake(self, handshake: Handshake) -> bool:
         """Returns False if the device got no answer, because another transaction holds its row."""
         handshake.attempt_ended.clear()
-        self._handshakes.put(handshake)
+        self._waiting_handshakes[handshake.connection] = handshake
+        self._has_handshakes.set()
         handshake.attempt_ended.wait()
         return handshake.is_stored or not handshake.connection.socket.is_open
 
     def run(self) -> None:
         while True:
-            self._handshakes.peek()
-            handshakes = [self._handshakes.get() for _ in range(self._handshakes.qsize())]
+            handshakes = self._take_batch()
             try:
-                self._answer_handshakes([handshake for handshake in handshakes if handshake.connection.socket.is_open])
+                self._answer_handshakes(handshakes)
             except Exception:
                 logger.exception("Authenticating %d devices failed", len(handshakes))
                 for handshake in handshakes:
                     handshake.connection.abort(UNAVAILABLE)
             for handshake in handshakes:
                 handshake.attempt_ended.set()
+
+    def _take_batch(self) -> list[Handshake]:
+        """Take the newest handshakes. Under overload the oldest would time out while they are being stored."""
+        while not self._waiting_handshakes:
+            self._has_handshakes.clear()
+            self._has_handshakes.wait()
+        newest_connections = list(self._waiting_handshakes)[-MAX_BATCH_SIZE:]
+        return [self._waiting_handshakes.pop(connection) for connection in newest_connections]
 
     def _answer_handshakes(self, handshakes: list[Handshake]) -> None:
         with open_transaction(self._app):
@@ -113,24 +133,21 @@ def store_handshakes(handshakes: list[Handshake], now: datetime) -> None:
     statement = select(Device).where(Device.serial.in_([handshake.hello.serial for handshake in handshakes]))
     locked_devices = db.session.scalars(statement.with_for_update(key_share=True, skip_locked=True))
     devices_by_serial = {device.serial: device for device in locked_devices}
+    rows_by_serial = {}
     for handshake in handshakes:
         connection, hello = handshake.connection, handshake.hello
         if device := devices_by_serial.get(hello.serial):
-            replace_connection(device, connection)
-            update_device_details(device, hello)
+            details = hello.model_dump(include=DETAIL_NAMES)
+            publish_changes(device, details)
+            rows_by_serial[device.serial] = {"serial": device.serial, "connection_id": connection.id, **details}
             if hello.net_config_id and accept_net_config(hello.serial, hello.net_config_id, now):
                 connection.net_config_id = hello.net_config_id
             handshake.is_stored = True
+    db.session.execute(UPDATE_DEVICES, {"rows": to_json(list(rows_by_serial.values())).decode()})
 
 
-def replace_connection(device: Device, connection: Connection) -> None:
+def publish_changes(device: Device, new_details: dict[str, object]) -> None:
     if device.connection_id is not None:
         publish_to_gateways(device.serial, "connected", {"replacedConnectionId": device.connection_id})
-    device.connection_id = connection.id
-
-
-def update_device_details(device: Device, hello: HelloFrame) -> None:
-    details = (hello.firmware, hello.net_type, hello.supports_wireless_setup, hello.supports_wired_pair)
-    if details != (device.firmware, device.net_type, device.supports_wireless_setup, device.supports_wired_pair):
-        device.firmware, device.net_type, device.supports_wireless_setup, device.supports_wired_pair = details
+    if any(getattr(device, name) != value for name, value in new_details.items()):
         publish_device_updated(device.serial)

@@ -13,8 +13,8 @@ from relaywatch.commands.results import CommandRow, apply_acknowledgement, load_
 from relaywatch.devices.queries import build_device_state
 from relaywatch.events.channel_events import ChannelEvent, log_channel_events
 from relaywatch.events.models import ConnectionChange, EventType
-from relaywatch.events.service import log_event
 from relaywatch.gateway.device_rows import DeviceRow, lock_device_rows, update_device_rows
+from relaywatch.gateway.gaps import GapEvent, build_gap_event, find_gap, log_gap_events
 from relaywatch.gateway.schemas import PartnerStateSchema
 from relaywatch.gateway.uploads import Upload, UploadResult
 from relaywatch.net_config.service import confirm_net_config
@@ -26,11 +26,6 @@ MILLISECOND = timedelta(milliseconds=1)
 PARTNER_STATE_LIFETIME = timedelta(seconds=5)
 
 EVENT_TYPES: dict[ChannelKind, EventType] = {"in": "input", "out": "output"}
-GAP_TEXTS: dict[ConnectionChange, str] = {
-    "firstReport": "Device connected",
-    "restarted": "Device restarted",
-    "reportsLost": "Some reports were lost",
-}
 
 
 @dataclass(slots=True)
@@ -59,6 +54,7 @@ class IngestionBatch:
             [report.cmd_id for upload in uploads for report in upload.reports if report.cmd_id]
         )
         self._changes: list[ChannelEvent] = []
+        self._gap_events: list[GapEvent] = []
         self._readings: dict[str, list[InputReading]] = {}
         self._answered_commands: list[CommandRow] = []
 
@@ -97,9 +93,7 @@ class IngestionBatch:
         self, device: DeviceRow, gap: ConnectionChange | None, report: ReportFrame, at: datetime
     ) -> None:
         if gap:
-            log_event(
-                device.serial, "connection", GAP_TEXTS[gap], at, connection_change=gap, started_at=device.last_seen_at
-            )
+            self._gap_events.append(build_gap_event(device, gap, at))
         if gap == "firstReport":
             device.inputs, device.outputs = report.inputs, report.outputs
         if report.cmd_id and (command := self._commands.pop((device.serial, report.cmd_id), None)):
@@ -122,6 +116,7 @@ class IngestionBatch:
 
     def store_changes(self) -> None:
         update_device_rows(list(self._devices.values()))
+        log_gap_events(self._gap_events)
         log_channel_events(self._changes)
         # `state` precedes `command.update`, so a switch that stops being pending already has its new value.
         publish_states(build_device_state(self._devices[serial], self._now) for serial in self._readings)
@@ -130,15 +125,6 @@ class IngestionBatch:
             mark_online_devices(returned_serials, self._now)
         if self._readings:
             evaluate_readings(self._readings, self._now)
-
-
-def find_gap(device: DeviceRow, boot_id: str, seq: int) -> ConnectionChange | None:
-    """Return why a report does not directly follow the stored one, or None if it does."""
-    if device.last_seen_at is None:
-        return "firstReport"
-    if boot_id != device.boot_id:
-        return "restarted"
-    return "reportsLost" if seq > device.last_seq + 1 else None
 
 
 def list_changes(serial: str, kind: ChannelKind, old_mask: int, new_mask: int, at: datetime) -> Iterator[ChannelEvent]:

@@ -15,7 +15,9 @@ from relaywatch.gateway.server import SocketHandler
 
 logger = logging.getLogger(__name__)
 
-LISTEN_BACKLOG = 4096
+LISTEN_BACKLOG = 1024
+# With gevent's 100, the TLS handshakes of a mass reconnect would delay each database round trip until they time out.
+MAX_ACCEPTS_PER_LOOP_ITERATION = 4
 DATABASE_TIMEOUT_SEC = 10
 CHECK_INTERVAL_SEC = 0.25
 
@@ -24,6 +26,7 @@ def accept_devices(settings: Settings, handler: SocketHandler, clock: DatabaseCl
     """Listen only while PostgreSQL answers, so that devices move on to a gateway that can store their reports."""
     while True:
         with closing(StreamServer(create_listening_socket(settings), handler.handle_socket)) as server:
+            server.max_accept = MAX_ACCEPTS_PER_LOOP_ITERATION
             server.start()
             logger.info("Listening on %s:%d", settings.gateway_host, server.server_port)
             while clock.age_sec < DATABASE_TIMEOUT_SEC:
