@@ -1,5 +1,4 @@
 export interface AppLifecycle {
   isForeground: () => boolean;
-  /** Returns a function that unsubscribes. */
-  subscribe: (onChange: (isForeground: boolean) => void) => () => void;
+  subscribe: (onChange: (isForeground: boolean) => void) => void;
 }

@@ -1,11 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import type { Adapters } from '@/adapters';
 import { useSessionStatus } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
-import { createAppStore, startApp } from '@/store';
+import type { AppStore } from '@/store';
 
 import { AppProviders } from './app-providers';
 import { ErrorBoundary } from './error-boundary';
@@ -33,9 +33,7 @@ function AppContent(): ReactElement | null {
   );
 }
 
-export function App({ adapters }: { adapters: Adapters }): ReactElement {
-  const [store] = useState(() => createAppStore(adapters));
-  useEffect(() => store.dispatch(startApp()), [store]);
+export function App({ adapters, store }: { adapters: Adapters; store: AppStore }): ReactElement {
   return (
     <AppProviders adapters={adapters} store={store}>
       <AppContent />

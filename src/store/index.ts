@@ -6,6 +6,7 @@ import { api } from '@/api';
 import { appBackgrounded, appForegrounded } from './actions';
 import { startAlarmListeners } from './alarms';
 import { startCacheListeners } from './cache/listeners';
+import { startCalendarListener } from './calendar/listeners';
 import { startChannelListeners } from './channels/listeners';
 import { startCommandListeners } from './commands/listeners';
 import { startConnectionListeners } from './connection/listeners';
@@ -25,6 +26,7 @@ export function createAppStore(adapters: Adapters): AppStore {
     },
   );
   startSessionListeners(startListening);
+  startCalendarListener(startListening);
   startConnectionListeners(startListening);
   startDeviceListeners(startListening);
   startChannelListeners(startListening);
@@ -48,18 +50,13 @@ export function createAppStore(adapters: Adapters): AppStore {
   });
 }
 
-/** Restores the session and follows the phone's state. Returns a function that stops the app. */
-export function startApp(): AppThunk<() => void> {
+/** Restores the session and follows the phone's state for the life of the process. */
+export function startApp(): AppThunk {
   return (dispatch, _getState, { appLifecycle, networkMonitor }) => {
-    const unsubscribeLifecycle = appLifecycle.subscribe((isForeground) => {
+    appLifecycle.subscribe((isForeground) => {
       dispatch(isForeground ? appForegrounded() : appBackgrounded());
     });
-    const unsubscribeNetwork = networkMonitor.subscribe(() => dispatch(reconnectRequested()));
+    networkMonitor.subscribe(() => dispatch(reconnectRequested()));
     void dispatch(restoreSession());
-    return () => {
-      unsubscribeLifecycle();
-      unsubscribeNetwork();
-      dispatch(appBackgrounded());
-    };
   };
 }

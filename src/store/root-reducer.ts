@@ -4,6 +4,7 @@ import { api } from '@/api';
 
 import { sessionEnded } from './actions';
 import { alarmReducers } from './alarms';
+import { calendarSlice } from './calendar/slice';
 import { channelsSlice } from './channels/slice';
 import { commandsSlice } from './commands/slice';
 import { connectionSlice } from './connection/slice';
@@ -14,6 +15,7 @@ import { sessionSlice } from './session/slice';
 export const combinedReducer = combineReducers({
   [api.reducerPath]: api.reducer,
   session: sessionSlice.reducer,
+  calendar: calendarSlice.reducer,
   connection: connectionSlice.reducer,
   devices: devicesSlice.reducer,
   channels: channelsSlice.reducer,

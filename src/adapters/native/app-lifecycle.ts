@@ -8,13 +8,12 @@ export const nativeAppLifecycle: AppLifecycle = {
 
   subscribe(onChange) {
     let wasForeground = nativeAppLifecycle.isForeground();
-    const subscription = AppState.addEventListener('change', (status) => {
+    AppState.addEventListener('change', (status) => {
       const isForeground = status !== 'background';
       if (isForeground !== wasForeground) {
         wasForeground = isForeground;
         onChange(isForeground);
       }
     });
-    return () => subscription.remove();
   },
 };

@@ -10,7 +10,7 @@ export function createNativeNetworkMonitor(): NetworkMonitor {
     subscribe(onChange) {
       let previousNetwork: string | undefined;
       // NetInfo also reports the initial state and changes of signal strength.
-      return NetInfo.addEventListener(({ isConnected, type }) => {
+      NetInfo.addEventListener(({ isConnected, type }) => {
         const network = isConnected ? type : 'none';
         const hasChanged = previousNetwork !== undefined && network !== previousNetwork;
         previousNetwork = network;
