@@ -27,3 +27,6 @@ export const api = generatedApi.enhanceEndpoints({
     getDeletionPreview: { providesTags: ['Snapshot'] },
   },
 });
+
+/** Makes `initiate` send a request even if the result is cached, and keep no subscription. */
+export const REFETCH_OPTIONS = { forceRefetch: true, subscribe: false };

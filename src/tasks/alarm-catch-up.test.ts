@@ -88,10 +88,22 @@ it('presents nothing if the user signs out during its requests', async () => {
   expect(await runTask()).toEqual([]);
 });
 
-it('is scheduled only while a user is signed in', async () => {
-  expect(adapters.backgroundTask.isScheduled).toBe(true);
-
+it('revokes the session of an offline sign-out once the server is reachable', async () => {
+  await server.setReachable(false);
   await runAndFlush(() => store.dispatch(signOut()));
+  await expect(runTask()).rejects.toThrow('Network Error');
+  expect(adapters.backgroundTask.isScheduled).toBe(true);
+  await server.setReachable(true);
+
+  await runTask();
+
+  expect(server.getRequests('POST /auth/signout')).toHaveLength(1);
+});
+
+it('cancels itself after a sign-out', async () => {
+  await runAndFlush(() => store.dispatch(signOut()));
+
+  await runTask();
 
   expect(adapters.backgroundTask.isScheduled).toBe(false);
 });

@@ -8,15 +8,15 @@ import {
   claimMissedAlarms,
   presentClaimedMessage,
 } from '@/store/alarms/missed-alarms';
+import { revokeSignedOutToken } from '@/store/session/thunks';
 
 /** Android drops notifications that an app posts faster than five a second. */
 const MAX_NOTIFICATION_COUNT = 5;
 
 /** Presents the alarms whose push has not reached this phone. */
-async function presentMissedAlarms(adapters: Adapters): Promise<void> {
+async function presentMissedAlarms(adapters: Adapters, token: string): Promise<void> {
   const { database, httpClient, notificationCenter, tokenStore } = adapters;
-  const token = await tokenStore.read();
-  if (token === null || (await notificationCenter.getPermission()) !== 'granted') {
+  if ((await notificationCenter.getPermission()) !== 'granted') {
     return;
   }
   const headers = getAuthorizationHeaders(token);
@@ -39,6 +39,18 @@ async function presentMissedAlarms(adapters: Adapters): Promise<void> {
   }
 }
 
+/** After an offline sign-out, this stops the former user's pushes even if the app stays closed. */
+async function completeSignOut(adapters: Adapters): Promise<void> {
+  await revokeSignedOutToken(adapters);
+  // A user may have signed in during the request.
+  if ((await adapters.tokenStore.read()) === null) {
+    await adapters.backgroundTask.cancel();
+  }
+}
+
 export function defineAlarmCatchUpTask(adapters: Adapters): void {
-  adapters.backgroundTask.define(() => presentMissedAlarms(adapters));
+  adapters.backgroundTask.define(async () => {
+    const token = await adapters.tokenStore.read();
+    await (token === null ? completeSignOut(adapters) : presentMissedAlarms(adapters, token));
+  });
 }

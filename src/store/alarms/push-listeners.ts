@@ -34,10 +34,10 @@ function startLifecycleListeners(startListening: AppStartListening): void {
     },
   });
 
+  // The task cancels itself after a sign-out.
   startListening({
-    matcher: isAnyOf(sessionStarted, sessionEnded),
-    effect: (action, { extra: { backgroundTask } }) =>
-      sessionStarted.match(action) ? backgroundTask.schedule() : backgroundTask.cancel(),
+    actionCreator: sessionStarted,
+    effect: (_action, { extra }) => extra.backgroundTask.schedule(),
   });
 }
 

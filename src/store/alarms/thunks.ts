@@ -1,4 +1,4 @@
-import { api, type Delivery } from '@/api';
+import { api, REFETCH_OPTIONS, type Delivery } from '@/api';
 
 import type { AppThunk } from '../types';
 import { permissionSheetAnswered, registrationRequested } from './push-slice';
@@ -51,10 +51,9 @@ export function sendTestAlarm(): AppThunk<Promise<Delivery>> {
       endpoints.sendTestAlarm.initiate(undefined, { track: false }),
     ).unwrap();
     const query = { deliveryId: delivery.deliveryId };
-    const options = { forceRefetch: true, subscribe: false };
     for (let count = 0; delivery.state === 'pending' && count < MAX_POLL_COUNT; count += 1) {
       await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-      delivery = await dispatch(endpoints.getTestAlarm.initiate(query, options)).unwrap();
+      delivery = await dispatch(endpoints.getTestAlarm.initiate(query, REFETCH_OPTIONS)).unwrap();
     }
     return delivery;
   };

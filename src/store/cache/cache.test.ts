@@ -128,6 +128,23 @@ describe('erasing', () => {
     expect(cachedText).toContain('OTHER');
     expect(cachedText).not.toContain(SERIAL);
   });
+
+  it('does not store channels that arrive after access is lost', async () => {
+    const context = await startTestStore();
+    const { server, store } = context;
+    const deliverChannels = server.delayResponses('GET /devices/:serial/channels');
+    await runAndFlush(() =>
+      store.dispatch(
+        api.endpoints.listChannels.initiate({ serial: SERIAL }, { forceRefetch: true }),
+      ),
+    );
+    server.devices = [];
+    await server.emit('device.updated', { serial: SERIAL });
+
+    await runAndFlush(deliverChannels);
+
+    expect(await readRows(context, 'channels:')).toEqual([]);
+  });
 });
 
 describe('bounds', () => {

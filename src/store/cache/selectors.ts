@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectLastSyncedAtMs } from '../connection/selectors';
-import { selectAreDevicesLoaded, selectDevices } from '../devices/selectors';
+import { selectAreDevicesLoaded, selectDeviceDetails, selectDevices } from '../devices/selectors';
 import { truncateWindow } from '../events/event-window';
 import { selectCurrentUser, selectSessionToken } from '../session/selectors';
 import type { RootState } from '../types';
@@ -14,7 +14,9 @@ type CacheEntry = [key: string, value: unknown];
 const truncateWindowOnce = weakMapMemoize(truncateWindow);
 
 function selectChannelEntries(state: RootState): CacheEntry[] {
+  // A response that was in transit can restore the channels of a removed device.
   return Object.entries(state.channels)
+    .filter(([serial]) => selectDeviceDetails(state, serial))
     .sort(([, first], [, second]) => first.fetchedAtMs - second.fetchedAtMs)
     .slice(-MAX_CACHED_DASHBOARD_COUNT)
     .map(([serial, { channels }]) => [`channels:${serial}`, channels]);

@@ -1,4 +1,4 @@
-import { api, type Command } from '@/api';
+import { api, REFETCH_OPTIONS, type Command } from '@/api';
 import type { ApiError } from '@/api/errors';
 import type { SocketCommandRequest } from '@/api/socket-client';
 
@@ -25,8 +25,9 @@ export type CommandOutcome =
 /** Fetches an update that may have been emitted while the socket was closed. */
 function refetchCommand(serial: string, cmdId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const options = { forceRefetch: true, subscribe: false };
-    const { data } = await dispatch(api.endpoints.getCommand.initiate({ serial, cmdId }, options));
+    const { data } = await dispatch(
+      api.endpoints.getCommand.initiate({ serial, cmdId }, REFETCH_OPTIONS),
+    );
     if (data) {
       dispatch(commandReceived(data));
     }

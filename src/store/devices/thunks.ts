@@ -1,4 +1,4 @@
-import { api, type Device } from '@/api';
+import { api, REFETCH_OPTIONS, type Device } from '@/api';
 import { isApiError } from '@/api/errors';
 
 import { deviceRemoved } from '../actions';
@@ -8,8 +8,6 @@ import { reconnectRequested, refetchFailed } from '../connection/slice';
 import type { AppThunk } from '../types';
 
 export const OFFLINE_AFTER_MS = 60_000;
-
-const REFETCH_OPTIONS = { forceRefetch: true, subscribe: false };
 
 /** A device that was added after `requestedAtMs` cannot be in `listedDevices`, and stays. */
 function removeUnlistedDevices(listedDevices: Device[], requestedAtMs: number): AppThunk {

@@ -1,6 +1,6 @@
 import { isAnyOf, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
 
-import { api } from '@/api';
+import { api, REFETCH_OPTIONS } from '@/api';
 import { isApiError } from '@/api/errors';
 
 import { appForegrounded, sessionEnded, socketReady } from '../actions';
@@ -40,9 +40,7 @@ export function startSessionListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(socketReady, socketRefused),
     async effect(_action, { dispatch }) {
-      await dispatch(
-        api.endpoints.getAccount.initiate(undefined, { forceRefetch: true, subscribe: false }),
-      );
+      await dispatch(api.endpoints.getAccount.initiate(undefined, REFETCH_OPTIONS));
     },
   });
 
@@ -58,6 +56,6 @@ export function startSessionListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(sessionEnded, sessionNotFound, reconnectRequested, socketReady),
     // After a failure the token stays stored, and the next of these actions tries again.
-    effect: (_action, { dispatch }) => dispatch(revokeSignedOutToken()).catch(() => undefined),
+    effect: (_action, { extra }) => revokeSignedOutToken(extra).catch(() => undefined),
   });
 }

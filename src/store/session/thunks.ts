@@ -1,3 +1,4 @@
+import type { Adapters } from '@/adapters';
 import { api, type CodeVerification } from '@/api';
 import { getAuthorizationHeaders } from '@/api/http-client';
 
@@ -43,16 +44,17 @@ export function signOut(): AppThunk<Promise<void>> {
 }
 
 /** Until the server has revoked a session, it keeps pushing that user's alarms to this phone. */
-export function revokeSignedOutToken(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { httpClient, signedOutTokenStore }) => {
-    const token = await signedOutTokenStore.read();
-    if (token === null) {
-      return;
-    }
-    await httpClient.post('/auth/signout', undefined, {
-      headers: getAuthorizationHeaders(token),
-      validateStatus: (status) => status < 300 || status === 401,
-    });
-    await signedOutTokenStore.clear();
-  };
+export async function revokeSignedOutToken({
+  httpClient,
+  signedOutTokenStore,
+}: Adapters): Promise<void> {
+  const token = await signedOutTokenStore.read();
+  if (token === null) {
+    return;
+  }
+  await httpClient.post('/auth/signout', undefined, {
+    headers: getAuthorizationHeaders(token),
+    validateStatus: (status) => status < 300 || status === 401,
+  });
+  await signedOutTokenStore.clear();
 }
