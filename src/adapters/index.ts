@@ -10,7 +10,6 @@ import type { NetworkMonitor } from './network-monitor';
 import type { TokenStore } from './token-store';
 
 export interface CoreAdapters {
-  serverUrl: string;
   httpClient: AxiosInstance;
   socketClient: SocketClient;
   tokenStore: TokenStore;

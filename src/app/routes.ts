@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Channel } from '@/api';
+import type { ChannelKey } from '@/constants/channels';
 
 type DeviceParams = { serial: string };
 
@@ -20,7 +20,7 @@ export type RootStackParamList = {
   AddDevice: undefined;
   DeviceDashboard: DeviceParams;
   DeviceAlarms: DeviceParams & { eventId?: string };
-  History: DeviceParams & { channel?: Pick<Channel, 'kind' | 'index'> };
+  History: DeviceParams & { channel?: ChannelKey };
   DeviceSettings: DeviceParams;
   AlarmSettings: DeviceParams;
   ChannelEditor: DeviceParams;

@@ -20,3 +20,13 @@ export function getStateText(channel: Pick<Channel, 'onText' | 'offText'>, isOn:
 export function countChannelsOn(mask: number): number {
   return CHANNEL_INDEXES.filter((index) => isChannelOn(mask, index)).length;
 }
+
+/** Identifies a channel within its device. */
+export type ChannelKey = Pick<Channel, 'kind' | 'index'>;
+
+export function findChannel<Item extends ChannelKey>(
+  channels: Item[],
+  key: ChannelKey,
+): Item | undefined {
+  return channels.find(({ kind, index }) => kind === key.kind && index === key.index);
+}

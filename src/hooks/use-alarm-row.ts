@@ -2,14 +2,12 @@ import type { Event } from '@/api';
 import { selectDeviceDetails, selectIsDeviceLive } from '@/store/devices/selectors';
 
 import { useAcknowledgement, useCanAcknowledge } from './use-acknowledgement';
-import { useIsLive } from './use-connection';
 import { useCurrentUser } from './use-session';
 import { useAppSelector } from './use-store';
 
 interface AlarmRowState {
   deviceName: string | undefined;
   currentUserId: string | undefined;
-  isLive: boolean;
   /** False for an input of an offline device, whose present state is unknown. */
   isConditionLive: boolean;
   canAcknowledge: boolean;
@@ -17,15 +15,13 @@ interface AlarmRowState {
   acknowledgeAlarm: () => void;
 }
 
-export function useAlarmRow({ id, deviceId, type, ackAt }: Event): AlarmRowState {
-  const isLive = useIsLive();
+export function useAlarmRow({ id, deviceId, type, ackAt }: Event, isLive: boolean): AlarmRowState {
   const isDeviceLive = useAppSelector((state) => selectIsDeviceLive(state, deviceId));
   const { pendingIds, acknowledgeOne } = useAcknowledgement();
   return {
     deviceName: useAppSelector((state) => selectDeviceDetails(state, deviceId)?.name),
     currentUserId: useCurrentUser()?.id,
-    isLive,
-    isConditionLive: type === 'connection' ? isLive : isDeviceLive,
+    isConditionLive: isLive && (type === 'connection' || isDeviceLive),
     canAcknowledge: useCanAcknowledge(deviceId) && ackAt === null,
     isPending: pendingIds.includes(id),
     acknowledgeAlarm: () => void acknowledgeOne(id),

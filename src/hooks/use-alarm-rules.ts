@@ -1,4 +1,5 @@
 import { useListAlarmRulesQuery, type AlarmRule, type Channel } from '@/api';
+import { findChannel } from '@/constants/channels';
 
 import { useChannels } from './use-channels';
 
@@ -16,7 +17,7 @@ interface AlarmRulesResult {
 
 function joinRules(rules: AlarmRule[], channels: Channel[]): InputRule[] {
   return rules.flatMap((rule) => {
-    const channel = channels.find(({ kind, index }) => kind === 'in' && index === rule.inputIndex);
+    const channel = findChannel(channels, { kind: 'in', index: rule.inputIndex });
     return channel ? [{ channel, rule }] : [];
   });
 }

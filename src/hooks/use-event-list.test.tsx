@@ -1,12 +1,13 @@
 import { renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
+import { REQUEST_TIMEOUT_MS } from '@/api/http-client';
 import type { EventFilter } from '@/store/events/event-filter';
 import { MAX_LIVE_EVENT_COUNT } from '@/store/events/slice';
 import { PAGE_SIZE } from '@/store/events/thunks';
 import { createDevice, createEvent, createEvents, SERIAL } from '@/testing/factories';
 import { FakeServer } from '@/testing/fake-server';
-import { runAndFlush } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
 import { startTestStore, stopTestApp, type TestOptions } from '@/testing/store';
 
 import { useEventList } from './use-event-list';
@@ -154,6 +155,20 @@ it('shows its cached pages after a cold start without a network', async () => {
   await server.setReachable(false);
 
   const { result } = await renderList({ server, adapters: { database: adapters.database } });
+
+  expect(result.current.events).toEqual(server.events);
+});
+
+it('leaves no gap when it pages on after a failed refetch', async () => {
+  const { result, server, loadMore } = await renderHistory(PAGE_SIZE + 1);
+  await server.setReachable(false);
+  server.events.unshift(createEvent());
+  const deliverResponses = server.delayResponses(EVENTS_ROUTE);
+  await server.setReachable(true);
+  await advanceTime(REQUEST_TIMEOUT_MS);
+  deliverResponses();
+
+  await loadMore();
 
   expect(result.current.events).toEqual(server.events);
 });

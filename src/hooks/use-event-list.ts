@@ -9,11 +9,14 @@ import { selectEventList } from '@/store/events/selectors';
 import { fetchFirstPage, fetchNextPage, refetchEventList } from '@/store/events/thunks';
 
 import { useActionEffect } from './use-action-effect';
+import { useIsLive } from './use-connection';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 export interface EventListResult {
   /** Newest first. Undefined until a page has been fetched or restored from the cache. */
   events: Event[] | undefined;
+  /** False until the list has been fetched on the open connection. */
+  isLive: boolean;
   error: ApiError | undefined;
   hasMore: boolean;
   isLoadingMore: boolean;
@@ -24,6 +27,7 @@ export interface EventListResult {
 /** A paged list of events that follows the socket and is available offline. */
 export function useEventList(filter: EventFilter): EventListResult {
   const dispatch = useAppDispatch();
+  const isConnectionLive = useIsLive();
   const filterKey = getFilterKey(filter);
   const list = useAppSelector((state) => selectEventList(state, filterKey));
   // A list over all devices gains the earlier events of a device that the user joins.
@@ -36,6 +40,7 @@ export function useEventList(filter: EventFilter): EventListResult {
 
   return {
     events: list?.window?.events,
+    isLive: isConnectionLive && list?.isCurrent === true,
     error: list?.error,
     hasMore: list?.window?.hasMore ?? false,
     isLoadingMore: Boolean(list?.request?.cursor),

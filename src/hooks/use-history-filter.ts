@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import type { Channel, Event, ExportEventsApiArg } from '@/api';
+import type { Event, ExportEventsApiArg } from '@/api';
+import type { ChannelKey } from '@/constants/channels';
 import { getRangeBounds, RETENTION_DAYS, type DateRange } from '@/store/events/date-range';
 
-export type ChannelKey = Pick<Channel, 'kind' | 'index'>;
+import { useToday } from './use-today';
 
 interface HistorySelection {
   dateRange: DateRange;
@@ -27,11 +28,12 @@ export function useHistoryFilter(serial: string, initialChannel?: ChannelKey): H
     ...DEFAULT_SELECTION,
     channel: initialChannel,
   });
+  const today = useToday();
   const conditions = {
     type: selection.type,
     channelKind: selection.channel?.kind,
     channelIndex: selection.channel?.index,
-    ...getRangeBounds(selection.dateRange, new Date()),
+    ...getRangeBounds(selection.dateRange, new Date(today)),
   };
   return {
     selection,

@@ -4,6 +4,7 @@ import { useToast } from '@/components/toast';
 import { translate } from '@/lang';
 import { deviceRemoved } from '@/store/actions';
 
+import { getRouteSerial } from './route-serial';
 import { useActionEffect } from './use-action-effect';
 
 /** Closes the screens of a device that the user has lost access to. Call outside any screen. */
@@ -13,9 +14,7 @@ export function useRemovedDeviceRedirect(): void {
 
   useActionEffect(deviceRemoved.match, ({ payload: serial }) => {
     const state = navigation.getState();
-    const routes = state?.routes.filter(
-      ({ params = {} }) => !('serial' in params) || params.serial !== serial,
-    );
+    const routes = state?.routes.filter((route) => getRouteSerial(route) !== serial);
     if (state && routes && routes.length < state.routes.length) {
       navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
       showToast({ title: translate('devices.removed') });

@@ -4,12 +4,10 @@ import {
   type CodeVerification,
   type UserUpdate,
 } from '@/api';
-import { getErrorMessage } from '@/api/errors';
-import { playHaptic } from '@/components/haptics';
-import { useToast } from '@/components/toast';
 import { translate, type TranslationKey } from '@/lang';
 import { signIn } from '@/store/session/thunks';
 
+import { useFailureToast } from './use-failure-toast';
 import { useAppDispatch } from './use-store';
 
 /** Each step resolves to whether it succeeded, and shows a toast if it did not. */
@@ -21,7 +19,7 @@ interface SignInSteps {
 
 export function useSignIn(): SignInSteps {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showFailure = useFailureToast();
   const [requestCode] = useRequestCodeMutation();
   const [updateAccount] = useUpdateAccountMutation();
 
@@ -30,12 +28,7 @@ export function useSignIn(): SignInSteps {
       await step;
       return true;
     } catch (error) {
-      playHaptic('error');
-      showToast({
-        title: translate(title),
-        detail: getErrorMessage(error),
-        icon: 'alert-circle-outline',
-      });
+      showFailure(translate(title), error);
       return false;
     }
   }

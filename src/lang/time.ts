@@ -1,7 +1,6 @@
+import { differenceInCalendarDays, isSameDay } from 'date-fns';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
 
 import { translate } from '.';
 
@@ -20,23 +19,25 @@ export function formatDate(instant: Instant): string {
   return format(instant, isThisYear(instant) ? 'd MMM' : 'd MMM yyyy');
 }
 
-function prependDateUnlessToday(instant: Instant, time: string): string {
-  return isToday(instant) ? time : `${formatDate(instant)} ${time}`;
+function prependDate(time: string, instant: Instant, impliedDay: Instant): string {
+  return isSameDay(instant, impliedDay) ? time : `${formatDate(instant)} ${time}`;
 }
 
-export function formatTimestamp(instant: Instant): string {
-  return prependDateUnlessToday(instant, formatTime(instant));
+/** Omits the date on `impliedDay`, which is today or the day of a list's header. */
+export function formatTimestamp(instant: Instant, impliedDay: Instant): string {
+  return prependDate(formatTime(instant), instant, impliedDay);
 }
 
-export function formatTimestampWithSeconds(instant: Instant): string {
-  return prependDateUnlessToday(instant, formatTimeWithSeconds(instant));
+export function formatTimestampWithSeconds(instant: Instant, impliedDay: Instant): string {
+  return prependDate(formatTimeWithSeconds(instant), instant, impliedDay);
 }
 
-export function formatDay(instant: Instant): string {
-  if (isToday(instant)) {
+export function formatDay(instant: Instant, today: Instant): string {
+  const elapsedDayCount = differenceInCalendarDays(today, instant);
+  if (elapsedDayCount === 0) {
     return translate('time.today');
   }
-  if (isYesterday(instant)) {
+  if (elapsedDayCount === 1) {
     return translate('time.yesterday');
   }
   return `${format(instant, 'EEE')} ${formatDate(instant)}`;

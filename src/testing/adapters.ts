@@ -9,7 +9,7 @@ import type { FakeServer } from './fake-server';
 import { runAndFlush } from './flush';
 import { createTestHistoryAdapters } from './history-adapters';
 
-const SERVER_URL = 'https://relaywatch.example';
+export const SERVER_URL = 'https://relaywatch.example';
 
 class InMemoryTokenStore implements TokenStore {
   constructor(private token: string | null) {}
@@ -32,7 +32,6 @@ class FakeEventSource<Value> {
 
   subscribe(listener: (value: Value) => void) {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
   }
 
   emitChange(value: Value) {
@@ -57,7 +56,6 @@ export async function createTestAdapters(server: FakeServer, token: string | nul
   const httpClient = createHttpClient(SERVER_URL);
   httpClient.defaults.adapter = server.axiosAdapter;
   return {
-    serverUrl: SERVER_URL,
     httpClient,
     socketClient: server.socketClient,
     tokenStore: new InMemoryTokenStore(token) as TokenStore,

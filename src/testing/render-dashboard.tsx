@@ -1,11 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import type { Device } from '@/api';
 
 import { createChannels, createDevice, SERIAL } from './factories';
 import { FakeServer } from './fake-server';
-import { runAndFlush } from './flush';
 import { pressControl } from './interactions';
 import { renderApp } from './render-app';
 import type { TestOptions } from './store';
@@ -50,8 +48,4 @@ export async function renderOutputs(
   const context = await renderDashboard(server, adapters);
   await pressControl('tab', /^Outputs/);
   return context;
-}
-
-export function setSwitch(name: string, value: boolean): Promise<void> {
-  return runAndFlush(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
 }

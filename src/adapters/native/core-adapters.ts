@@ -12,7 +12,6 @@ import { createSecureTokenStore } from './token-store';
 
 export function createNativeCoreAdapters(serverUrl: string): CoreAdapters {
   return {
-    serverUrl,
     httpClient: createHttpClient(serverUrl),
     socketClient: new SocketIoClient(serverUrl),
     tokenStore: createSecureTokenStore('sessionToken'),

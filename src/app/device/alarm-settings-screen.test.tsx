@@ -101,6 +101,15 @@ it('warns when the input is already in the chosen state', async () => {
   expect(screen.getByText(/The input is Open now/)).toBeOnTheScreen();
 });
 
+it('withdraws that warning when the phone goes offline', async () => {
+  const { server } = await renderAlarmSettings(createDevice({ inputs: 0b10 }));
+  await editDoorRule('0');
+
+  await server.setReachable(false);
+
+  expect(screen.queryByText(/The input is Open now/)).toBeNull();
+});
+
 it('shows when the device has confirmed the settings', async () => {
   const { server } = await renderAlarmSettings(createDevice({ isConfigConfirmed: false }));
   expect(screen.getByText('Waiting for the device to confirm')).toBeOnTheScreen();

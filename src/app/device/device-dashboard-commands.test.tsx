@@ -6,8 +6,8 @@ import { COMMAND_EXPIRY_MS, COMMAND_TIMEOUT_MS } from '@/store/commands/thunks';
 import { createCommand, createDeviceState, SERIAL } from '@/testing/factories';
 import type { FakeServer } from '@/testing/fake-server';
 import { advanceTime, runAndFlush } from '@/testing/flush';
-import { pressButton } from '@/testing/interactions';
-import { createSiteServer, renderOutputs, setSwitch } from '@/testing/render-dashboard';
+import { pressButton, setSwitch } from '@/testing/interactions';
+import { createSiteServer, renderOutputs } from '@/testing/render-dashboard';
 
 jest.useFakeTimers();
 jest.mock('@/components/haptics');

@@ -40,6 +40,17 @@ describe('after the connection is lost', () => {
     expect(screen.getByText('Last synced 14:33')).toBeOnTheScreen();
   });
 
+  it('adds the date to "Last synced" when the app resumes on a later day', async () => {
+    const { server, adapters } = await renderDashboard();
+    await server.setReachable(false);
+    await adapters.appLifecycle.setForeground(false);
+    jest.setSystemTime(new Date(2027, 0, 9, 14, 35));
+
+    await adapters.appLifecycle.setForeground(true);
+
+    expect(screen.getByText('Last synced 8 Jan 14:32')).toBeOnTheScreen();
+  });
+
   it('does not claim that the device is offline', async () => {
     const { server } = await renderDashboard();
     await server.setReachable(false);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Event } from '@/api';
+import { SERVER_URL } from '@/testing/adapters';
 import { createChannels, createDevice, createEvent, SERIAL } from '@/testing/factories';
 import { createApiError, FakeServer, SESSION_TOKEN } from '@/testing/fake-server';
 import { pressButton, pressControl } from '@/testing/interactions';
@@ -50,6 +51,15 @@ describe('list', () => {
     await renderHistory(new FakeServer({ events }));
 
     expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+  });
+
+  it('renames its day header after midnight', async () => {
+    const { server } = await renderHistory();
+    jest.setSystemTime(new Date(2027, 0, 9));
+
+    await server.sendHeartbeat();
+
     expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
   });
 
@@ -156,7 +166,7 @@ describe('export', () => {
 
     expect(adapters.fileSharer.downloadFile.mock.lastCall?.[0]).toMatchObject({
       url: expect.stringContaining(
-        `${adapters.serverUrl}/devices/${SERIAL}/events/export?type=command&timeZone=`,
+        `${SERVER_URL}/devices/${SERIAL}/events/export?type=command&timeZone=`,
       ),
       headers: { Authorization: `Bearer ${SESSION_TOKEN}` },
     });

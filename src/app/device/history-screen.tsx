@@ -48,7 +48,7 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
       <EventList
         list={list}
         items={groupEventsByDay(list.events ?? [])}
-        renderEvent={(event) => <EventRow event={event} />}
+        renderEvent={(event) => <EventRow event={event} isLive={list.isLive} />}
         emptyState={<HistoryEmptyState {...filter} />}
         header={
           <View style={styles.header}>

@@ -80,6 +80,16 @@ it('says which outputs will switch before it saves', async () => {
   expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
 });
 
+it('predicts no switching from states that are no longer live', async () => {
+  const { server } = await renderPairing({ device: { inputs: 0b1 } });
+  await mapLowLevelToPump();
+  await pressButton('Review changes');
+
+  await server.setReachable(false);
+
+  expect(screen.queryByText('Switches to Running')).toBeNull();
+});
+
 it('lets no two inputs drive one output', async () => {
   await renderPairing();
   await mapLowLevelToPump();

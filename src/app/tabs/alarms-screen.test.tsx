@@ -110,6 +110,31 @@ describe('list', () => {
   });
 });
 
+describe('after a reconnect whose refetch fails', () => {
+  async function reconnectWithFailure() {
+    const { server } = await renderAlarms([alarm]);
+    await server.setReachable(false);
+    server.handle('GET /alarms', () => Promise.reject(createApiError(500, 'internal', 'Error')));
+    await server.setReachable(true);
+    return server;
+  }
+
+  it('does not claim that the condition lasts', async () => {
+    await reconnectWithFailure();
+
+    expect(screen.getByText('Present when last seen')).toBeOnTheScreen();
+  });
+
+  it('is live again after Retry', async () => {
+    const server = await reconnectWithFailure();
+    server.handle('GET /alarms', () => ({ items: [alarm], nextCursor: null }));
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Still Open')).toBeOnTheScreen();
+  });
+});
+
 describe('acknowledgement', () => {
   it('acknowledges on a tap', async () => {
     await renderAlarms([alarm]);

@@ -66,7 +66,7 @@ describe('notifications', () => {
     await renderSettings();
     expect(screen.getByText(/couldn’t register/)).toBeOnTheScreen();
 
-    adapters.pushGateway.register.mockResolvedValue({ token: 'push-token-1', platform: 'ios' });
+    adapters.pushGateway.register.mockResolvedValue();
     await pressButton('Retry');
 
     expect(screen.queryByText(/couldn’t register/)).toBeNull();

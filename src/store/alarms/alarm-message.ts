@@ -19,7 +19,7 @@ export function createAlarmMessage(event: Event, deviceName: string | undefined)
     serial: event.deviceId,
     severity: event.severity ?? 'alarm',
     sound: event.sound ?? true,
-    title: [deviceName, formatTimestamp(event.at)].filter(Boolean).join(' · '),
+    title: [deviceName, formatTimestamp(event.at, Date.now())].filter(Boolean).join(' · '),
     body: formatAlarmTitle(event),
   };
 }

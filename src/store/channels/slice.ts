@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { api, type Channel, type ChannelUpdate } from '@/api';
+import { api, type Channel } from '@/api';
+import { findChannel } from '@/constants/channels';
 
 import { channelReceived, deviceRemoved, socketReady } from '../actions';
 
@@ -16,12 +17,8 @@ type ChannelsState = Record<string, DeviceChannels>;
 
 const initialState: ChannelsState = {};
 
-function isSameChannel(first: ChannelUpdate, second: ChannelUpdate): boolean {
-  return first.kind === second.kind && first.index === second.index;
-}
-
 function storeChannel(state: ChannelsState, channel: Channel): void {
-  const stored = state[channel.deviceId]?.channels.find((other) => isSameChannel(other, channel));
+  const stored = findChannel(state[channel.deviceId]?.channels ?? [], channel);
   if (stored) {
     Object.assign(stored, channel);
   }
@@ -59,7 +56,7 @@ export const channelsSlice = createSlice({
       .addMatcher(api.endpoints.updateChannels.matchFulfilled, (state, { payload, meta }) => {
         const { channelUpdateList } = meta.arg.originalArgs;
         payload
-          .filter((channel) => channelUpdateList.some((update) => isSameChannel(update, channel)))
+          .filter((channel) => findChannel(channelUpdateList, channel))
           .forEach((channel) => storeChannel(state, channel));
       });
   },

@@ -3,7 +3,7 @@ import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/tool
 import { api, type Event, type EventPage } from '@/api';
 import type { ApiError } from '@/api/errors';
 
-import { alarmReceived, deviceRemoved, eventReceived } from '../actions';
+import { alarmReceived, deviceRemoved, eventReceived, syncCompleted } from '../actions';
 import { getFilterKey, type EventFilter } from './event-filter';
 import { mergeEvent, truncateWindow, type EventWindow } from './event-window';
 
@@ -23,6 +23,8 @@ export interface EventList {
   key: string;
   filter: EventFilter;
   window?: EventWindow;
+  /** False if `window` predates the connection, and so may have missed events and updates. */
+  isCurrent: boolean;
   /** Continues `window`. Null at the end of the list, and after a restore or a truncation. */
   nextCursor: string | null;
   maxEventCount: number;
@@ -37,6 +39,7 @@ function createList(filter: EventFilter): EventList {
   return {
     key: getFilterKey(filter),
     filter,
+    isCurrent: false,
     nextCursor: null,
     maxEventCount: MAX_LIVE_EVENT_COUNT,
   };
@@ -63,6 +66,7 @@ function storePage(list: EventList, page: EventPage): void {
   const events = [...earlierEvents, ...page.items];
   const fetchedWindow = { filter, events, hasMore: page.nextCursor !== null };
   list.window = (request?.liveEvents ?? []).reduce(mergeEvent, fetchedWindow);
+  list.isCurrent ||= !request?.cursor;
   list.nextCursor = page.nextCursor;
   list.maxEventCount = events.length + MAX_LIVE_EVENT_COUNT;
   list.request = undefined;
@@ -124,6 +128,11 @@ export const eventListsSlice = createSlice({
   extraReducers(builder) {
     const { acknowledgeAlarm, acknowledgeAlarms } = api.endpoints;
     builder
+      .addCase(syncCompleted, (lists) => {
+        for (const list of lists) {
+          list.isCurrent = false;
+        }
+      })
       .addCase(deviceRemoved, (lists, { payload }) => removeDeviceEvents(current(lists), payload))
       .addMatcher(
         isAnyOf(

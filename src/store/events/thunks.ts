@@ -77,8 +77,9 @@ export function fetchNextPage(filter: EventFilter): AppThunk<Promise<void>> {
     if (!list?.window?.hasMore || list.request) {
       return;
     }
-    // Without a cursor, the next page can only be reached by fetching from the start.
-    const repeatedCount = list.nextCursor === null ? list.window.events.length : 0;
-    await dispatch(fetchEvents(filter, list.nextCursor, repeatedCount + PAGE_SIZE));
+    // A list that is outdated or has no cursor is fetched from the start.
+    const cursor = list.isCurrent ? list.nextCursor : null;
+    const repeatedCount = cursor === null ? list.window.events.length : 0;
+    await dispatch(fetchEvents(filter, cursor, repeatedCount + PAGE_SIZE));
   };
 }

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { useLazyGetDeletionPreviewQuery, type DeviceSummary } from '@/api';
-import { getErrorMessage } from '@/api/errors';
 import { Banner } from '@/components/banner';
 import { ConfirmationSheet } from '@/components/confirmation-sheet';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Spinner } from '@/components/spinner';
-import { useToast } from '@/components/toast';
 import { useAccountActions } from '@/hooks/use-account-actions';
 import { useIsLive } from '@/hooks/use-connection';
+import { useFailureToast } from '@/hooks/use-failure-toast';
 import { translate } from '@/lang';
 
 function OwnedDevicesNotice({ devices }: { devices: DeviceSummary[] }): ReactElement {
@@ -34,7 +33,7 @@ function OwnedDevicesNotice({ devices }: { devices: DeviceSummary[] }): ReactEle
 
 export function DeleteAccountSection(): ReactElement {
   const isLive = useIsLive();
-  const showToast = useToast();
+  const showFailure = useFailureToast();
   const { deleteAccount, isDeleting } = useAccountActions();
   const [fetchPreview, { data: preview, isFetching }] = useLazyGetDeletionPreviewQuery();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,11 +42,7 @@ export function DeleteAccountSection(): ReactElement {
   async function openConfirmation(): Promise<void> {
     const { error } = await fetchPreview();
     if (error) {
-      showToast({
-        icon: 'alert-circle-outline',
-        title: translate('account.delete.failed'),
-        detail: getErrorMessage(error),
-      });
+      showFailure(translate('account.delete.failed'), error);
     } else {
       setIsConfirming(true);
     }

@@ -4,11 +4,12 @@ import { useWatch } from 'react-hook-form';
 import type { AlarmRule, Channel } from '@/api';
 import { Banner } from '@/components/banner';
 import { FormSheet } from '@/components/form-sheet';
-import { isChannelOn } from '@/constants/channels';
+import { getStateText } from '@/constants/channels';
 import type { AlarmRuleEditor } from '@/hooks/use-alarm-rule-editor';
 import type { InputRule } from '@/hooks/use-alarm-rules';
-import { useDevice } from '@/hooks/use-device';
+import { useChannelState } from '@/hooks/use-channel-state';
 import { translate } from '@/lang';
+import { formatChannelNumber } from '@/lang/channel';
 import { alarmRuleFormSchema } from '@/validation/alarm-rule';
 
 import { DebounceField, SeverityField, SoundField, TriggerField } from './alarm-rule-fields';
@@ -20,12 +21,11 @@ function CurrentStateWarning({
   rule,
   trigger,
 }: InputRule & Pick<AlarmRule, 'trigger'>): ReactElement | null {
-  const device = useDevice(channel.deviceId);
-  if (!device?.online || trigger === rule.trigger) {
+  const { isOn, isLive } = useChannelState(channel);
+  if (!isLive || isOn === null || trigger === rule.trigger) {
     return null;
   }
-  const isOn = isChannelOn(device.inputs, channel.index);
-  const stateText = isOn ? channel.onText : channel.offText;
+  const stateText = getStateText(channel, isOn);
   return trigger === (isOn ? 'on' : 'off') ? (
     <Banner
       icon="alert-outline"
@@ -37,9 +37,7 @@ function CurrentStateWarning({
 /** The edited rule as a sentence, or only the input's number while `values` is invalid. */
 function formatDraft(values: unknown, channel: Channel): string {
   const { data: rule } = alarmRuleFormSchema.safeParse(values);
-  return rule
-    ? formatRuleSentence(rule, channel)
-    : translate('common.channel.in', { index: channel.index });
+  return rule ? formatRuleSentence(rule, channel) : formatChannelNumber(channel);
 }
 
 export function AlarmRuleSheet({ editor }: { editor: AlarmRuleEditor }): ReactElement {

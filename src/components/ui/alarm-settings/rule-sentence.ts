@@ -1,4 +1,5 @@
 import type { AlarmRuleUpdate, Channel } from '@/api';
+import { getStateText } from '@/constants/channels';
 import { translate } from '@/lang';
 
 type RuleSettings = Omit<AlarmRuleUpdate, 'inputIndex'>;
@@ -13,7 +14,7 @@ export function formatRuleSentence(rule: RuleSettings, channel: Channel): string
     `alarms.rules.sentence.${triggerKind}${rule.debounceSec > 0 ? 'Held' : ''}`,
     {
       severity: translate(`alarms.severity.${rule.severity}`),
-      stateText: rule.trigger === 'on' ? channel.onText : channel.offText,
+      stateText: getStateText(channel, rule.trigger === 'on'),
       seconds: rule.debounceSec,
     },
   );

@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 
 import type { ButtonAction } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { useIsLive } from '@/hooks/use-connection';
 import { translate } from '@/lang';
 
 interface AlarmEmptyStateProps {
+  isLive: boolean;
   isActiveOnly: boolean;
   action?: ButtonAction;
 }
 
-export function AlarmEmptyState({ isActiveOnly, action }: AlarmEmptyStateProps): ReactElement {
-  const isLive = useIsLive();
+export function AlarmEmptyState({
+  isLive,
+  isActiveOnly,
+  action,
+}: AlarmEmptyStateProps): ReactElement {
   return isActiveOnly ? (
     <EmptyState
       icon="check-circle-outline"

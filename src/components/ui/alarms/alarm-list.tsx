@@ -56,7 +56,7 @@ export function AlarmList({
       items={items}
       renderEvent={(event) => (
         <>
-          <AlarmRow alarm={event} hasDeviceName={serial === undefined} />
+          <AlarmRow alarm={event} isLive={list.isLive} hasDeviceName={serial === undefined} />
           {event.id === highlightedEventId && (
             <View testID="alarm-highlight" style={styles.highlight} />
           )}
@@ -69,7 +69,13 @@ export function AlarmList({
           <AlarmToolbar list={list} />
         </>
       }
-      emptyState={<AlarmEmptyState isActiveOnly={list.isActiveOnly} action={emptyAction} />}
+      emptyState={
+        <AlarmEmptyState
+          isLive={list.isLive}
+          isActiveOnly={list.isActiveOnly}
+          action={emptyAction}
+        />
+      }
     />
   );
 }

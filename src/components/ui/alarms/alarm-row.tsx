@@ -24,6 +24,7 @@ import {
 
 interface AlarmRowProps {
   alarm: Event;
+  isLive: boolean;
   hasDeviceName: boolean;
 }
 
@@ -75,16 +76,15 @@ function AcknowledgementPrompt({
   );
 }
 
-export function AlarmRow({ alarm, hasDeviceName }: AlarmRowProps): ReactElement {
+export function AlarmRow({ alarm, isLive, hasDeviceName }: AlarmRowProps): ReactElement {
   const {
     deviceName,
     currentUserId,
-    isLive,
     isConditionLive,
     canAcknowledge,
     isPending,
     acknowledgeAlarm,
-  } = useAlarmRow(alarm);
+  } = useAlarmRow(alarm, isLive);
   const tone = isLive ? getTone(alarm) : 'neutral';
   const presentCondition = formatPresentCondition(alarm, isConditionLive);
   const source = formatAlarmSource(alarm, hasDeviceName ? deviceName : undefined);

@@ -1,21 +1,14 @@
-import { isSameDay } from 'date-fns/isSameDay';
-
 import type { Event } from '@/api';
 import { translate } from '@/lang';
-import { formatDate, formatTime } from '@/lang/time';
-
-/** The row stands under its day's header, so only a time on another day needs its date. */
-function formatFollowUpTime(alarm: Event, instant: string): string {
-  const time = formatTime(instant);
-  return isSameDay(alarm.at, instant) ? time : `${formatDate(instant)} ${time}`;
-}
+import { formatChannelNumber } from '@/lang/channel';
+import { formatTimestamp } from '@/lang/time';
 
 /** `deviceName` is undefined in the list of one device. */
 export function formatAlarmSource(
   { channelIndex: index }: Event,
   deviceName: string | undefined,
 ): string {
-  const input = index !== null && translate('common.channel.in', { index });
+  const input = index !== null && formatChannelNumber({ kind: 'in', index });
   return [deviceName, input].filter(Boolean).join(' · ');
 }
 
@@ -37,7 +30,7 @@ export function formatClearance(alarm: Event): string | undefined {
   if (alarm.clearedAt === null || alarm.clearedAt === alarm.at) {
     return undefined;
   }
-  const time = formatFollowUpTime(alarm, alarm.clearedAt);
+  const time = formatTimestamp(alarm.clearedAt, alarm.at);
   return translate(alarm.type === 'connection' ? 'alarms.backOnline' : 'alarms.cleared', { time });
 }
 
@@ -48,7 +41,7 @@ export function formatAcknowledgement(
   if (alarm.ackAt === null) {
     return undefined;
   }
-  const time = formatFollowUpTime(alarm, alarm.ackAt);
+  const time = formatTimestamp(alarm.ackAt, alarm.at);
   if (alarm.ackBy === currentUserId) {
     return translate('alarms.acknowledgedByYou', { time });
   }

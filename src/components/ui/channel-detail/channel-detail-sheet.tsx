@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { useChannelState } from '@/hooks/use-channel-state';
 import { useIsLive } from '@/hooks/use-connection';
 import { translate } from '@/lang';
+import { formatChannelNumber } from '@/lang/channel';
 
 import { TimelinePanel } from './timeline-panel';
 
@@ -44,9 +45,7 @@ export function ChannelDetailSheet({
       isOpen={channel !== null}
       onClose={onClose}
       title={channel?.label ?? ''}
-      subtitle={
-        channel ? translate(`common.channel.${channel.kind}`, { index: channel.index }) : undefined
-      }
+      subtitle={channel ? formatChannelNumber(channel) : undefined}
       leading={channel && <LiveChannelTile channel={channel} />}
       footer={
         channel && (

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Channel, Event, Timeline } from '@/api';
 import { Text } from '@/components/text';
 import { getChannelColors } from '@/constants/channel-colors';
+import { getStateText } from '@/constants/channels';
 import { spacing } from '@/constants/theme';
 import { useChannelState } from '@/hooks/use-channel-state';
 import { useTheme } from '@/hooks/use-theme';
 import type { TimelineRange } from '@/hooks/use-timeline';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatDuration } from '@/lang/duration';
 import { formatTimestamp } from '@/lang/time';
@@ -23,11 +25,12 @@ interface TimelineSummaryProps {
 /** "Running since" claims the present state, so it needs a live reading that agrees with `change`. */
 function LastChange({ channel, change }: { channel: Channel; change: Event }): ReactElement {
   const { isOn, isLive } = useChannelState(channel);
+  const today = useToday();
   const sentence = translate(
     isLive && isOn === change.value ? 'history.timeline.since' : 'history.timeline.lastChange',
     {
-      stateText: change.value ? channel.onText : channel.offText,
-      time: formatTimestamp(change.at),
+      stateText: getStateText(channel, change.value === true),
+      time: formatTimestamp(change.at, today),
     },
   );
   const operator =

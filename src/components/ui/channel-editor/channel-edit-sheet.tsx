@@ -6,6 +6,7 @@ import { Sheet } from '@/components/sheet';
 import { spacing } from '@/constants/theme';
 import type { ChannelEditor } from '@/hooks/use-channel-editor';
 import { translate } from '@/lang';
+import { formatChannelNumber } from '@/lang/channel';
 
 import { applyDraft } from './channel-draft';
 import { ChannelForm } from './channel-form';
@@ -24,9 +25,9 @@ export function ChannelEditSheet({
   selectedKey,
   onSelect,
 }: ChannelEditSheetProps): ReactElement {
-  const position = editor.items.findIndex(({ key }) => key === selectedKey);
-  const item = editor.items[position];
-  const nextItem = editor.items[position + 1];
+  const itemIndex = editor.items.findIndex(({ key }) => key === selectedKey);
+  const item = editor.items[itemIndex];
+  const nextItem = editor.items[itemIndex + 1];
 
   function leaveChannel(nextKey: string | null): void {
     editor.flushEdits();
@@ -37,9 +38,7 @@ export function ChannelEditSheet({
     <Sheet
       isOpen={item !== undefined}
       onClose={() => leaveChannel(null)}
-      title={
-        item ? translate(`common.channel.${item.channel.kind}`, { index: item.channel.index }) : ''
-      }
+      title={item ? formatChannelNumber(item.channel) : ''}
       trailing={<SaveStatusChip status={item?.status} />}
     >
       <SaveNotice editor={editor} />

@@ -13,6 +13,7 @@ import { getStateText } from '@/constants/channels';
 import { size, spacing } from '@/constants/theme';
 import { useChannelState } from '@/hooks/use-channel-state';
 import { useTheme } from '@/hooks/use-theme';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatTimestamp } from '@/lang/time';
 
@@ -30,9 +31,9 @@ interface ChannelRowProps {
   trailing?: ReactNode;
 }
 
-function getAlarmNote({ at, isCleared }: InputAlarm): RowNote {
+function getAlarmNote({ at, isCleared }: InputAlarm, today: number): RowNote {
   const key = isCleared ? 'dashboard.row.alarmCleared' : 'dashboard.row.alarmSince';
-  return { text: translate(key, { time: formatTimestamp(at) }) };
+  return { text: translate(key, { time: formatTimestamp(at, today) }) };
 }
 
 function NoteText({ note, isAlarm }: { note: RowNote; isAlarm: boolean }): ReactElement {
@@ -55,10 +56,11 @@ export function ChannelRow({
   trailing,
 }: ChannelRowProps): ReactElement {
   const theme = useTheme();
+  const today = useToday();
   const { isOn, isLive, alarm } = useChannelState(channel);
   const isActive = isLive && isOn === true;
   const isInAlarm = isLive && alarm?.isCleared === false;
-  const visibleNote = alarm ? getAlarmNote(alarm) : note;
+  const visibleNote = alarm ? getAlarmNote(alarm, today) : note;
   const stateText =
     isOn === null ? translate('devices.status.noData') : getStateText(channel, isOn);
   const stateTone = isActive ? getChannelColors(channel.color, theme) : 'neutral';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { useIsLive } from '@/hooks/use-connection';
 import { useDevice } from '@/hooks/use-device';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatTimestamp } from '@/lang/time';
 
@@ -11,6 +12,7 @@ import { OfflineBanner } from '../connection/offline-banner';
 /** Says why the dashboard is grey: the phone is offline, or the device is. */
 export function DeviceStatusBanner({ serial }: { serial: string }): ReactElement | null {
   const isLive = useIsLive();
+  const today = useToday();
   const device = useDevice(serial);
   if (!isLive) {
     return <OfflineBanner />;
@@ -28,6 +30,6 @@ export function DeviceStatusBanner({ serial }: { serial: string }): ReactElement
       />
     );
   }
-  const time = formatTimestamp(device.lastSeenAt);
+  const time = formatTimestamp(device.lastSeenAt, today);
   return <Banner icon="lan-disconnect" message={translate('dashboard.deviceOffline', { time })} />;
 }

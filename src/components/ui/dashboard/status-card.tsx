@@ -6,6 +6,7 @@ import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useDevice, useDeviceStatus } from '@/hooks/use-device';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatTimestampWithSeconds } from '@/lang/time';
 
@@ -26,6 +27,7 @@ function useIsTitleTruncated(title = ''): boolean {
 }
 
 export function StatusCard({ serial }: { serial: string }): ReactElement | null {
+  const today = useToday();
   const device = useDevice(serial);
   const status = useDeviceStatus(serial);
   const isTitleTruncated = useIsTitleTruncated(device?.name);
@@ -50,7 +52,7 @@ export function StatusCard({ serial }: { serial: string }): ReactElement | null 
           {device.lastSeenAt !== null && (
             <Text variant="caption" color="textSecondary">
               {translate('dashboard.updated', {
-                time: formatTimestampWithSeconds(device.lastSeenAt),
+                time: formatTimestampWithSeconds(device.lastSeenAt, today),
               })}
             </Text>
           )}

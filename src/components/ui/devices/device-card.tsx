@@ -8,6 +8,7 @@ import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useDevice, useDeviceStatus } from '@/hooks/use-device';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatTimestamp } from '@/lang/time';
 import type { DeviceStatus } from '@/store/devices/selectors';
@@ -15,20 +16,25 @@ import type { DeviceStatus } from '@/store/devices/selectors';
 import { IndicatorGrid } from './indicator-grid';
 import { StatusDot } from './status-dot';
 
-function formatSubtitle({ effectiveRole, lastSeenAt }: Device, status: DeviceStatus): string {
-  const time = lastSeenAt === null ? '' : formatTimestamp(lastSeenAt);
+function formatSubtitle(
+  { effectiveRole, lastSeenAt }: Device,
+  status: DeviceStatus,
+  today: number,
+): string {
+  const time = lastSeenAt === null ? '' : formatTimestamp(lastSeenAt, today);
   return `${translate(`common.role.${effectiveRole}`)} · ${translate(`devices.lastReport.${status}`, { time })}`;
 }
 
 export function DeviceCard({ serial }: { serial: string }): ReactElement | null {
   const navigation = useNavigation();
+  const today = useToday();
   const device = useDevice(serial);
   const status = useDeviceStatus(serial);
   if (!device) {
     return null;
   }
   const isOnline = status === 'online';
-  const subtitle = formatSubtitle(device, status);
+  const subtitle = formatSubtitle(device, status, today);
   const alarmText =
     device.activeAlarmCount > 0
       ? translate('devices.alarmCount', { count: device.activeAlarmCount })

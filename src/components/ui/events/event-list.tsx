@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '@/api';
 import { getErrorMessage } from '@/api/errors';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ErrorState } from '@/components/error-state';
 import { GroupedCell } from '@/components/grouped-cell';
@@ -14,6 +15,7 @@ import { spacing } from '@/constants/theme';
 import { useIsLive } from '@/hooks/use-connection';
 import type { EventListResult } from '@/hooks/use-event-list';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatDay } from '@/lang/time';
 
@@ -41,6 +43,23 @@ function FirstPageStatus({ list }: Pick<EventListProps, 'list'>): ReactElement {
   );
 }
 
+/** Without a connection, the offline banner explains the grey rows instead. */
+function OutdatedListBanner({ list }: Pick<EventListProps, 'list'>): ReactElement | null {
+  const isConnectionLive = useIsLive();
+  if (!isConnectionLive || list.isLive || !list.events || !list.error) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      <Banner
+        icon="cloud-alert-outline"
+        message={translate('history.outdated')}
+        action={{ label: translate('common.retry'), onPress: list.refresh }}
+      />
+    </View>
+  );
+}
+
 /** Scrolling loads the next page. The button shows that progress, and retries after a failure. */
 function NextPageButton({ list }: Pick<EventListProps, 'list'>): ReactElement {
   const isLive = useIsLive();
@@ -52,6 +71,15 @@ function NextPageButton({ list }: Pick<EventListProps, 'list'>): ReactElement {
       disabled={!isLive}
       onPress={list.loadMore}
     />
+  );
+}
+
+function DayHeader({ at }: { at: string }): ReactElement {
+  const today = useToday();
+  return (
+    <View style={styles.dayHeader}>
+      <SectionTitle>{formatDay(at, today)}</SectionTitle>
+    </View>
   );
 }
 
@@ -69,9 +97,7 @@ export function EventList({
 
   function renderItem({ item }: { item: DayListItem }): ReactElement {
     return item.type === 'day' ? (
-      <View style={styles.dayHeader}>
-        <SectionTitle>{formatDay(item.at)}</SectionTitle>
-      </View>
+      <DayHeader at={item.at} />
     ) : (
       <View style={item.isLast && styles.cardEnd}>
         <GroupedCell isFirst={item.isFirst} isLast={item.isLast}>
@@ -92,7 +118,12 @@ export function EventList({
       contentContainerStyle={contentStyle}
       onEndReached={list.loadMore}
       {...pullToRefresh}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          <OutdatedListBanner list={list} />
+        </>
+      }
       ListEmptyComponent={list.events ? emptyState : <FirstPageStatus list={list} />}
       ListFooterComponent={list.hasMore ? <NextPageButton list={list} /> : null}
     />
@@ -101,6 +132,7 @@ export function EventList({
 
 const styles = StyleSheet.create({
   loading: { paddingTop: spacing.md },
+  banner: { paddingVertical: spacing.sm },
   dayHeader: { marginTop: -spacing.sm },
   cardEnd: { paddingBottom: spacing.md },
 });

@@ -2,18 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { FilterChip } from '@/components/filter-chip';
 import { OptionSheet } from '@/components/option-sheet';
+import type { ChannelKey } from '@/constants/channels';
 import { useChannels } from '@/hooks/use-channels';
-import type { ChannelKey } from '@/hooks/use-history-filter';
 import { translate } from '@/lang';
+import { formatChannelNumber } from '@/lang/channel';
 
 interface ChannelFilterChipProps {
   serial: string;
   value: ChannelKey | undefined;
   onSelect: (channel: ChannelKey | undefined) => void;
-}
-
-function formatChannelNumber({ kind, index }: ChannelKey): string {
-  return translate(`common.channel.${kind}`, { index });
 }
 
 export function ChannelFilterChip({

@@ -6,8 +6,8 @@ import { describeEvent } from './describe-event';
 it.each<[string, Partial<Event>, string[]]>([
   [
     'an own command that timed out',
-    { type: 'command', userId: USER_ID, commandResult: 'timeout' },
-    ['Door → Open', 'You', 'no response from device'],
+    { type: 'command', userId: USER_ID, userName: 'Mina', commandResult: 'timeout' },
+    ['Door → Open', 'Mina', 'no response from device'],
   ],
   [
     'a late confirmation for a deleted account',
@@ -26,8 +26,8 @@ it.each<[string, Partial<Event>, string[]]>([
   ],
   [
     'a change to a member',
-    { type: 'config', text: 'Invited as viewer', memberName: 'Noah', userId: USER_ID },
-    ['Noah', 'You', 'Invited as viewer'],
+    { type: 'config', text: 'Invited as viewer', memberName: 'Noah', userName: 'Mina' },
+    ['Noah', 'Mina', 'Invited as viewer'],
   ],
   [
     'the end of an outage',

@@ -3,6 +3,7 @@ import type { IconName } from '@/components/icon';
 import { formatAcknowledgement } from '@/components/ui/alarms/alarm-text';
 import type { Tone } from '@/constants/theme';
 import { translate } from '@/lang';
+import { formatChannelNumber } from '@/lang/channel';
 import { formatDuration } from '@/lang/duration';
 import { formatTimestampWithSeconds } from '@/lang/time';
 
@@ -32,20 +33,15 @@ const CONNECTION_APPEARANCES: Record<NonNullable<Event['connectionChange']>, App
   reportsLost: { icon: 'lan-pending', tone: 'warning' },
 };
 
-export function formatUserName(
-  { userId, userName }: Pick<Event, 'userId' | 'userName'>,
-  currentUserId?: string,
-): string {
-  return userId === currentUserId
-    ? translate('common.you')
-    : (userName ?? translate('history.formerMember'));
+export function formatUserName({ userName }: Pick<Event, 'userName'>): string {
+  return userName ?? translate('history.formerMember');
 }
 
-function formatChannelNumber({ channelKind, channelIndex: index }: Event): string | null {
-  return channelKind && index ? translate(`common.channel.${channelKind}`, { index }) : null;
+function formatEventChannel({ channelKind: kind, channelIndex: index }: Event): string | null {
+  return kind && index ? formatChannelNumber({ kind, index }) : null;
 }
 
-function describeCommand(event: Event, currentUserId?: string): EventDescription {
+function describeCommand(event: Event): EventDescription {
   const result = event.commandResult ?? 'pending';
   return {
     ...COMMAND_APPEARANCES[result],
@@ -53,7 +49,7 @@ function describeCommand(event: Event, currentUserId?: string): EventDescription
       label: event.label ?? '',
       stateText: event.stateText ?? '',
     }),
-    details: [formatUserName(event, currentUserId), translate(`history.event.result.${result}`)],
+    details: [formatUserName(event), translate(`history.event.result.${result}`)],
   };
 }
 
@@ -79,7 +75,7 @@ function formatOutage({ connectionChange, startedAt, at }: Event): string | null
     ? translate('history.event.afterOutage', {
         duration: formatDuration((Date.parse(at) - Date.parse(startedAt)) / 1000),
       })
-    : translate('history.event.lastReport', { time: formatTimestampWithSeconds(startedAt) });
+    : translate('history.event.lastReport', { time: formatTimestampWithSeconds(startedAt, at) });
 }
 
 function describeConnectionChange(event: Event): EventDescription {
@@ -91,7 +87,7 @@ function describeConnectionChange(event: Event): EventDescription {
   };
 }
 
-function describeConfigChange(event: Event, currentUserId?: string): EventDescription {
+function describeConfigChange(event: Event): EventDescription {
   const title = event.label
     ? translate('history.event.channelSettings', { label: event.label })
     : translate('history.event.deviceSettings');
@@ -99,7 +95,7 @@ function describeConfigChange(event: Event, currentUserId?: string): EventDescri
     icon: event.memberName ? 'account-outline' : 'pencil-outline',
     tone: 'neutral',
     title: event.memberName ?? title,
-    details: [formatUserName(event, currentUserId), event.text],
+    details: [formatUserName(event), event.text],
   };
 }
 
@@ -107,20 +103,20 @@ export function describeEvent(event: Event, currentUserId?: string): EventDescri
   const plainEvent = { title: event.text, tone: 'neutral' } as const;
   switch (event.type) {
     case 'command':
-      return describeCommand(event, currentUserId);
+      return describeCommand(event);
     case 'alarm':
       return describeAlarm(event, currentUserId);
     case 'connection':
       return describeConnectionChange(event);
     case 'input':
-      return { ...plainEvent, icon: 'import', details: [formatChannelNumber(event)] };
+      return { ...plainEvent, icon: 'import', details: [formatEventChannel(event)] };
     case 'output':
       return {
         ...plainEvent,
         icon: 'export',
-        details: [formatChannelNumber(event), translate('history.event.withoutCommand')],
+        details: [formatEventChannel(event), translate('history.event.withoutCommand')],
       };
     case 'config':
-      return describeConfigChange(event, currentUserId);
+      return describeConfigChange(event);
   }
 }

@@ -5,15 +5,13 @@ import type { Event } from '@/api';
 import { IconTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
 import { size, spacing } from '@/constants/theme';
-import { useIsLive } from '@/hooks/use-connection';
 import { useCurrentUser } from '@/hooks/use-session';
 import { formatTimeWithSeconds } from '@/lang/time';
 
 import { describeEvent } from './describe-event';
 
 /** The time shares the second line, so that the title has the full width on a small phone. */
-export function EventRow({ event }: { event: Event }): ReactElement {
-  const isLive = useIsLive();
+export function EventRow({ event, isLive }: { event: Event; isLive: boolean }): ReactElement {
   const { icon, tone, title, details } = describeEvent(event, useCurrentUser()?.id);
   return (
     <View testID="event-row" accessible style={styles.row}>

@@ -7,12 +7,14 @@ import { IconTile } from '@/components/icon-tile';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useDeviceDetails } from '@/hooks/use-device';
+import { useToday } from '@/hooks/use-today';
 import { translate } from '@/lang';
 import { formatDay, formatTime } from '@/lang/time';
 
 import { formatUserName } from './describe-event';
 
 export function LastOperatorCard({ serial }: { serial: string }): ReactElement {
+  const today = useToday();
   const operator = useDeviceDetails(serial)?.lastOperator;
   return (
     <Card testID="last-operator" style={styles.card}>
@@ -30,7 +32,7 @@ export function LastOperatorCard({ serial }: { serial: string }): ReactElement {
         </View>
         {operator ? (
           <Text variant="caption" color="textSecondary" style={styles.time}>
-            {formatDay(operator.at)} {formatTime(operator.at)}
+            {formatDay(operator.at, today)} {formatTime(operator.at)}
           </Text>
         ) : null}
       </View>

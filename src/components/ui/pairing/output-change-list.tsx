@@ -8,11 +8,14 @@ import { ErrorState } from '@/components/error-state';
 import { ListRow } from '@/components/list-row';
 import { LoadingState } from '@/components/loading-state';
 import { Section } from '@/components/section';
+import { findChannel, getStateText } from '@/constants/channels';
 import { spacing } from '@/constants/theme';
 import { useChannels } from '@/hooks/use-channels';
+import { useIsLive } from '@/hooks/use-connection';
 import { useDevice, useDeviceDetails } from '@/hooks/use-device';
 import { useAppSelector } from '@/hooks/use-store';
 import { translate } from '@/lang';
+import { formatChannelNumber } from '@/lang/channel';
 import { selectChannels } from '@/store/channels/selectors';
 
 import { predictSwitching, type DeviceOutputChanges, type DrivingInput } from './output-changes';
@@ -23,19 +26,22 @@ interface DrivenOutputProps {
 }
 
 function SwitchingChip({ output, source }: DrivenOutputProps): ReactElement | null {
+  const isLive = useIsLive();
   const outputDevice = useDevice(output.deviceId);
   const inputDevice = useDevice(source.serial);
   if (!outputDevice || !inputDevice) {
     return null;
   }
-  const switching = predictSwitching(
-    { device: outputDevice, index: output.index },
-    { device: inputDevice, index: source.inputIndex },
-  );
+  const switching = isLive
+    ? predictSwitching(
+        { device: outputDevice, index: output.index },
+        { device: inputDevice, index: source.inputIndex },
+      )
+    : 'unknown';
   if (switching === 'none') {
     return null;
   }
-  const stateText = switching === 'on' ? output.onText : output.offText;
+  const stateText = getStateText(output, switching === 'on');
   const key = switching === 'unknown' ? 'pairing.review.maySwitch' : 'pairing.review.switchesTo';
   return <Chip tone="warning" icon="flash" label={translate(key, { stateText })} />;
 }
@@ -48,9 +54,7 @@ function OutputChangeRow({
   source: DrivingInput | null;
 }): ReactElement {
   const sourceChannels = useAppSelector((state) => source && selectChannels(state, source.serial));
-  const input = sourceChannels?.find(
-    ({ kind, index }) => kind === 'in' && index === source?.inputIndex,
-  );
+
   const tile = <ChannelTile index={output.index} color={output.color} isActive={false} />;
 
   if (!source) {
@@ -62,7 +66,9 @@ function OutputChangeRow({
       />
     );
   }
-  const inputLabel = input?.label ?? translate('common.channel.in', { index: source.inputIndex });
+  const inputKey = { kind: 'in', index: source.inputIndex } as const;
+  const inputLabel =
+    findChannel(sourceChannels ?? [], inputKey)?.label ?? formatChannelNumber(inputKey);
   return (
     <ListRow
       leading={tile}
@@ -89,7 +95,7 @@ export function OutputChangeList({ serial, changes }: DeviceOutputChanges): Reac
   return (
     <Section title={translate('pairing.outputsOf', { name: device?.name ?? serial })}>
       {changes.map(({ outputIndex, source }) => {
-        const output = channels.find(({ kind, index }) => kind === 'out' && index === outputIndex);
+        const output = findChannel(channels, { kind: 'out', index: outputIndex });
         return output && <OutputChangeRow key={outputIndex} output={output} source={source} />;
       })}
     </Section>
