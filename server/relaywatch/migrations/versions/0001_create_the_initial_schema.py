@@ -137,6 +137,7 @@ def upgrade() -> None:
         sa.Column("secret_hash", sa.Text(), nullable=False),
         sa.Column("claim_code_hash", sa.Text(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("last_operator_id", sa.Uuid(), nullable=True),
         sa.Column("last_operated_at", sa.DateTime(timezone=True), nullable=True),
