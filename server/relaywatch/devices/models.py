@@ -29,6 +29,8 @@ class Device(Model):
     claim_code_hash: Mapped[str]
     # NULL while unclaimed.
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The time of the latest claim. Buffered readings from before it belong to an earlier owner.
+    claimed_at: Mapped[datetime | None]
     name: Mapped[str] = mapped_column(default="")
     last_operator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     last_operated_at: Mapped[datetime | None]

@@ -84,6 +84,7 @@ def assign_first_owner(user: User, claim: DeviceClaimSchema, now: datetime) -> N
     if device.owner_id is not None:
         raise ConflictError("alreadyClaimed", "Device already claimed")
     device.owner_id = user.id
+    device.claimed_at = now
     device.name = claim.name
     db.session.add_all(build_default_channels(device.serial))
     add_membership(device, user, "owner")

@@ -28,12 +28,13 @@ class DeviceRow:
     confirmed_config_version: int
     net_partner_serial: str | None
     is_marked_offline: bool
+    claimed_at: datetime | None
 
 
 LOCK_DEVICES = text("""
     SELECT serial, owner_id IS NOT NULL, connection_id, boot_id, last_seq, inputs, outputs, last_seen_at,
         state_version, config_version, confirmed_config_version, CASE mode WHEN 'netPair' THEN partner_serial END,
-        offline_event_id IS NOT NULL
+        offline_event_id IS NOT NULL, claimed_at
     FROM devices
     WHERE serial = ANY (string_to_array(:serials, ','))
     FOR NO KEY UPDATE SKIP LOCKED

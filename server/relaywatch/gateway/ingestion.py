@@ -76,6 +76,10 @@ class IngestionBatch:
 
     def _apply_report(self, device: DeviceRow, upload: Upload, report: ReportFrame) -> None:
         read_at = upload.booted_at + report.uptime_ms * MILLISECOND
+        if device.last_seen_at is None and device.claimed_at and read_at < device.claimed_at:
+            # An earlier owner's reading is acknowledged and discarded.
+            device.boot_id, device.last_seq = upload.boot_id, report.seq
+            return
         # A better estimate of the device's clock moves times back, and must not reorder its history.
         at = max(read_at, device.last_seen_at or read_at)
         if device.is_claimed:

@@ -72,6 +72,20 @@ def test_unclaimed_device_gets_no_events(now):
     assert list_events(device, "connection") + list_events(device, "input") == []
 
 
+def test_changes_buffered_before_a_claim_stay_out_of_the_new_history(owner_client, now):
+    device = factories.create_unclaimed_device()
+    source = ReportSource(device, now + timedelta(minutes=5))
+    old_reports = [source.build_report(now - timedelta(hours=1), inputs=inputs) for inputs in (0, 1, 0)]
+    owner_client.post(
+        "/devices/claim", json={"serial": device.serial, "claimCode": factories.CLAIM_CODE, "name": "Well"}
+    )
+
+    assert source.store_upload(*old_reports, source.build_report()) == "stored"
+
+    assert list_changes(device, "input") == []
+    assert [event.at for event in list_events(device, "connection")] == [source.now]
+
+
 def test_gap_in_seq_is_logged(device, source, now):
     source.store_report(now + timedelta(seconds=30), seq=5)
 
