@@ -160,6 +160,14 @@ describe('catch-up', () => {
     expect(getAnnouncedIds()).toEqual([]);
   });
 
+  it('announces a missed alarm although the database fails', async () => {
+    jest.spyOn(adapters.database, 'selectRows').mockRejectedValueOnce(new Error('disk full'));
+
+    await reconnectWithEvents([alarm]);
+
+    expect(getAnnouncedIds()).toEqual([alarm.id]);
+  });
+
   it('retries a failed request', async () => {
     server.handle('GET /alarms', () => Promise.reject(createApiError(503, 'unavailable', 'Down')));
     await reconnectWithEvents([]);

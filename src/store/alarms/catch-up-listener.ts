@@ -52,7 +52,11 @@ export function startCatchUpListener(startListening: AppStartListening): void {
         activeAlarms = await pause(dispatch(fetchActiveAlarms()));
       }
       dispatch(announcementsExpired(listAcknowledgedIds(earlierAnnouncements, activeAlarms)));
-      for (const event of (await pause(claimMissedAlarms(extra, activeAlarms))).reverse()) {
+      // If the claim fails, every unacknowledged alarm counts as missed, so that none stays silent.
+      const claim = claimMissedAlarms(extra, activeAlarms).catch(() =>
+        activeAlarms.filter(({ ackAt }) => ackAt === null),
+      );
+      for (const event of (await pause(claim)).reverse()) {
         const device = selectDeviceDetails(getState(), event.deviceId);
         await pause(dispatch(announceMessage(createAlarmMessage(event, device?.name))));
       }
