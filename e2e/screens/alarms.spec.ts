@@ -15,7 +15,7 @@ test('an offline device', async ({ demo, openApp, inspectScreen }) => {
   await inspectScreen('device-alarms-device-offline', phone.getText('Still offline'));
 });
 
-test('Alarms', async ({ demo, openApp, inspectScreen }) => {
+test('Alarms and Alarm settings', async ({ demo, openApp, inspectScreen }) => {
   const phone = await openApp(demo.owner);
   await phone.openTab('Alarms');
   await inspectScreen('alarms', phone.getText('Still High'));
@@ -24,10 +24,9 @@ test('Alarms', async ({ demo, openApp, inspectScreen }) => {
   await phone.tap('Dismiss');
   await phone.tap('Acknowledge all');
   await inspectScreen('alarms-acknowledge-all', phone.getControl('Acknowledge 2 alarms'));
-});
+  await phone.tap('Cancel');
 
-test('Alarm settings', async ({ demo, openApp, inspectScreen }) => {
-  const phone = await openApp(demo.owner);
+  await phone.openTab('Devices');
   await phone.openDeviceSettings(demo.pumpStation);
   await phone.tap(/^Alarm settings/);
   await inspectScreen('alarm-settings', phone.getText('Alarm when High for 5 s'));

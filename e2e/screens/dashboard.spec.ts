@@ -13,11 +13,10 @@ test('device list and dashboard', async ({ demo, openApp, inspectScreen }) => {
   await phone.tap('Cancel');
   await phone.tap(/^Pump 1 – /);
   await inspectScreen('channel-detail', phone.getText('Starts'));
-});
+  await phone.tap('Close');
+  await phone.tap('Back');
 
-test('a long device list', async ({ demo, openApp, inspectScreen }) => {
   await Promise.all([1, 2, 3, 4].map((number) => demo.owner.claimModule(`Well ${number}`)));
-  const phone = await openApp(demo.owner);
   const searchField = phone.page.getByLabel('Search by name or serial');
   await inspectScreen('devices-search', searchField);
   await searchField.fill('Tower');

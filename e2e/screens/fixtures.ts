@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { Account } from '../support/account';
-import { applyColorScheme, type ColorScheme } from '../support/colors';
+import { applyColorScheme, listColorSchemes, type ColorScheme } from '../support/colors';
 import { test as base } from '../support/fixtures';
 import { panel, SimulatedModule } from '../support/panel';
 
@@ -24,7 +24,7 @@ interface Fixtures {
 
 async function listViolations(page: Page, colorScheme: ColorScheme) {
   // Legacy mode runs in the page itself, without opening a second one for each check.
-  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   // Only colours differ between the schemes.
   const rules = colorScheme === 'light' ? axe.withTags(WCAG_TAGS) : axe.withRules('color-contrast');
   const { violations } = await rules.analyze();
@@ -56,7 +56,7 @@ export const test = base.extend<ScreenOptions & Fixtures>({
       await expect(content, name).toBeVisible();
       // A phone has no hover state.
       await page.mouse.move(0, 0);
-      for (const colorScheme of ['light', 'dark'] as const) {
+      for (const colorScheme of await listColorSchemes(page)) {
         await applyColorScheme(page, colorScheme);
         if (screenshotDirectory) {
           await page.screenshot({

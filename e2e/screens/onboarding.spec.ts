@@ -43,12 +43,10 @@ test('Add device and Wireless setup', async ({ owner, openApp, inspectScreen }) 
   await inspectScreen('wireless-setup-details', phone.getText('Enter the Wi-Fi details'));
   await sendNetworkDetails(phone);
   await inspectScreen('wireless-setup-confirmed', phone.getText('Device connected'));
-});
+  await phone.tap('Done');
 
-test('Wireless setup that fails', async ({ owner, module, openApp, inspectScreen }) => {
   await module.setFaults({ canJoinNetwork: false });
-  const phone = await openApp(owner);
-  await phone.openDeviceSettings(module);
+  await phone.tap('Device settings');
   await phone.tap(/^Wireless setup/);
   await phone.tap('Continue');
   await sendNetworkDetails(phone);

@@ -26,6 +26,11 @@ async function readRenderedScheme(page: Page): Promise<ColorScheme> {
   return Math.min(...components) > 127 ? 'dark' : 'light';
 }
 
+/** The rendered scheme comes first, which saves one switch. */
+export async function listColorSchemes(page: Page): Promise<ColorScheme[]> {
+  return (await readRenderedScheme(page)) === 'light' ? ['light', 'dark'] : ['dark', 'light'];
+}
+
 async function emulateScheme(page: Page, colorScheme: ColorScheme) {
   await page.emulateMedia({ colorScheme });
   await waitForRendering(page);
