@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { waitForRendering } from './rendering';
 
@@ -38,9 +38,12 @@ async function emulateScheme(page: Page, colorScheme: ColorScheme) {
 
 /** Retries: Chromium drops the change event if a render reads the media query before it fires. */
 export async function applyColorScheme(page: Page, colorScheme: ColorScheme) {
-  await emulateScheme(page, colorScheme);
-  while ((await readRenderedScheme(page)) !== colorScheme) {
-    await emulateScheme(page, colorScheme === 'dark' ? 'light' : 'dark');
+  await expect(async () => {
     await emulateScheme(page, colorScheme);
-  }
+    const renderedScheme = await readRenderedScheme(page);
+    if (renderedScheme !== colorScheme) {
+      await emulateScheme(page, renderedScheme);
+    }
+    expect(renderedScheme).toBe(colorScheme);
+  }).toPass();
 }

@@ -151,6 +151,6 @@ export class Phone {
   async expectCacheToHold(text: string, isExpected = true) {
     await expect(async () => {
       expect((await this.readDatabaseFiles()).includes(text)).toBe(isExpected);
-    }).toPass({ timeout: 20_000 });
+    }).toPass();
   }
 }
