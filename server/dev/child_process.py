@@ -18,15 +18,17 @@ EXIT_TIMEOUT_SEC = 60
 
 
 class ChildProcess:
-    """Runs `command` in its own process group, in the directory of `log_path`, and appends its output to that file."""
+    """Runs `command` in its own process group, and appends its output to `log_path`."""
 
-    def __init__(self, command: str, environment: Mapping[str, str], log_path: Path) -> None:
+    def __init__(
+        self, command: str, environment: Mapping[str, str], log_path: Path, working_directory: Path | None = None
+    ) -> None:
         self._log_path = log_path
         with log_path.open("ab") as log_file:
             self._log_offset = log_file.tell()
             self._process = subprocess.Popen(
                 ["sh", "-c", f"{WATCHDOG_SCRIPT}; exec {command}"],
-                cwd=log_path.parent,
+                cwd=working_directory or log_path.parent,
                 env=environment,
                 stdin=subprocess.PIPE,
                 stdout=log_file,

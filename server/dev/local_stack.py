@@ -168,7 +168,8 @@ class LocalStack:
             "GATEWAY_PORT": str(self.get_port(name if process_type == "gateway" else "gateway")),
         }
         environment = {**self.environment, **port_settings, **self.process_environments.get(name, {})}
-        return ChildProcess(self.commands[process_type], environment, self.get_log_path(name))
+        # Poetry can install scripts whose interpreter path is relative to SERVER_DIRECTORY.
+        return ChildProcess(self.commands[process_type], environment, self.get_log_path(name), SERVER_DIRECTORY)
 
     def _wait_until_ready(self, name: str) -> None:
         process = self._processes[name]
