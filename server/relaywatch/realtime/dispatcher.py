@@ -8,7 +8,7 @@ from flask import Flask
 from gevent.queue import Queue
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
-from relaywatch.database import fetch_dicts
+from relaywatch.database import db, fetch_dicts
 from relaywatch.events.models import Event
 from relaywatch.events.schemas import EventListSchema
 from relaywatch.realtime.connections import Connections, get_device_room
@@ -66,7 +66,8 @@ class Dispatcher:
                 self.connections.close_all_transports()
 
     def send_events(self, references: list[EventReference]) -> None:
-        with self.app.app_context():
+        # This commits, because after a rollback psycopg discards the connection's prepared statements.
+        with self.app.app_context(), db.session.begin():
             events = load_events([event_id for _, event_id in references])
         for name, event_id in dict.fromkeys(references):
             # An event is missing if its device has been removed since.
