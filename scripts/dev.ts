@@ -110,10 +110,12 @@ async function main(): Promise<void> {
       EXPO_PUBLIC_SERVER_URL: serverUrl,
       EXPO_PUBLIC_DEV_PANEL_URL: panelUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
-      // Without these, Expo calls its hosted API, downloads a debugger and announces itself on the LAN.
+      // Without these, Expo calls its hosted API and announces itself on the LAN.
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_UNSTABLE_BONJOUR: '0',
+      // Headless, Expo downloads no debugger, but it also shows no QR code and reads no keys.
+      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
     },
   });
   if (await waitForUrl(`${appUrl}/status`)) {
