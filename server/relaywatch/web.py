@@ -1,6 +1,5 @@
 """The web process: the HTTP API and Socket.IO. It needs gunicorn with `relaywatch.gunicorn_config`."""
 
-import gc
 import logging
 from collections.abc import Callable, Sequence
 from functools import partial
@@ -15,6 +14,7 @@ from flask_socketio import SocketIO
 from relaywatch.app import create_app
 from relaywatch.config import load_settings
 from relaywatch.database import db, limit_idle_transactions
+from relaywatch.garbage_collection import tune_garbage_collector
 from relaywatch.logs import configure_logging
 from relaywatch.open_files import raise_open_file_limit
 from relaywatch.realtime.connections import Connections
@@ -93,5 +93,4 @@ def start_background_tasks(app: Flask, is_running: Callable[[], bool]) -> None:
     )
     gevent.spawn(dispatcher.send_events_forever)
     gevent.spawn(connections.monitor_forever, is_running)
-    # Full collections then skip everything that was imported, which shortens their pauses.
-    gc.freeze()
+    tune_garbage_collector()

@@ -1,6 +1,5 @@
 """Starts the gateway's greenlets, and stops them on SIGTERM or SIGINT."""
 
-import gc
 import logging
 import signal
 import ssl
@@ -14,6 +13,7 @@ from sqlalchemy.exc import OperationalError
 from relaywatch.app import create_app
 from relaywatch.config import Settings, load_settings
 from relaywatch.database import db, limit_idle_transactions
+from relaywatch.garbage_collection import tune_garbage_collector
 from relaywatch.gateway.authentication import Authenticator
 from relaywatch.gateway.clocks import DatabaseClock
 from relaywatch.gateway.connections import ConnectionsBySerial, run_idle_sweep
@@ -80,12 +80,6 @@ def serve_devices(
     acceptor_greenlet.kill()
     writer.start_draining()
     writer_greenlet.join(DRAIN_TIMEOUT_SEC)
-
-
-def tune_garbage_collector() -> None:
-    # With the default thresholds, each large batch would start collections that visit every connection's objects.
-    gc.freeze()
-    gc.set_threshold(50_000, 20, 20)
 
 
 def try_synchronize_clock(app: Flask, clock: DatabaseClock) -> bool:
