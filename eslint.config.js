@@ -62,6 +62,13 @@ module.exports = defineConfig([
         'error',
         { name: '__DEV__', message: 'Pass an adapter from dev/.' },
       ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<function>: Metro would bundle all of them.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

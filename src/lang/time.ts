@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isSameDay } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 

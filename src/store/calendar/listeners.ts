@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { startOfToday } from 'date-fns';
+import { startOfToday } from 'date-fns/startOfToday';
 
 import { selectTodayMs } from './selectors';
 import { dayChanged } from './slice';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { startOfToday } from 'date-fns';
+import { startOfToday } from 'date-fns/startOfToday';
 
 export const calendarSlice = createSlice({
   name: 'calendar',
