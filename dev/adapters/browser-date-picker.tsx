@@ -5,7 +5,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ChangeEvent, ReactElement } from 'react';
 
-
 function formatInputValue(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }

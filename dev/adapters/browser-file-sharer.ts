@@ -1,7 +1,6 @@
 import type { FileSharer } from '@/adapters/file-sharer';
 import axios from 'axios';
 
-
 /** A browser has no share sheet, so the file is saved as a download. */
 export function createBrowserFileSharer(): FileSharer {
   const link = document.createElement('a');

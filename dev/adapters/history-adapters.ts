@@ -1,4 +1,3 @@
-
 import type { HistoryAdapters } from '@/adapters/history-adapters';
 import { createNativeHistoryAdapters } from '@/adapters/native/history-adapters';
 import { Platform } from 'react-native';
