@@ -6,6 +6,7 @@ import io
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
+from time import sleep
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -19,6 +20,7 @@ from relaywatch.events.queries import NEWEST_FIRST, select_history_ids
 from relaywatch.events.schemas import EventFilterSchema
 
 BATCH_SIZE = 500
+BATCH_PAUSE_SEC = 0.002
 HEADER = [
     "Time",
     "Type",
@@ -57,6 +59,8 @@ def generate_csv(serial: str, event_filter: EventFilterSchema, time_zone: ZoneIn
     while events := fetch_batch(serial, event_filter, position):
         yield encode_rows(format_row(event, time_zone) for event in events)
         position = (events[-1].at, events[-1].id)
+        # gevent switches only where I/O has to wait, so a fast database and client would starve live updates.
+        sleep(BATCH_PAUSE_SEC)
 
 
 def fetch_batch(serial: str, event_filter: EventFilterSchema, position: Position | None) -> Sequence[EventRow]:
