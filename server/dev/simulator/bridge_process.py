@@ -25,9 +25,7 @@ def run_bridge_process(config_path: Path, executable: Path = BRIDGE_EXECUTABLE) 
     """The bridge logs to bridge.log, beside `config_path`."""
     with (
         config_path.with_name("bridge.log").open("ab") as log_file,
-        subprocess.Popen(
-            [executable, "run", "--config", config_path], cwd=config_path.parent, stderr=log_file
-        ) as process,
+        subprocess.Popen([executable, "run", "--config", config_path], stderr=log_file) as process,
     ):
         try:
             yield process
