@@ -22,7 +22,8 @@ interface ToastMessage {
   icon?: IconName;
 }
 
-type ShowToast = (message: ToastMessage) => void;
+/** `null` removes the current toast. */
+type ShowToast = (message: ToastMessage | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 

@@ -4,6 +4,7 @@ import {
   type CodeVerification,
   type UserUpdate,
 } from '@/api';
+import { useToast } from '@/components/toast';
 import { translate, type TranslationKey } from '@/lang';
 import { signIn } from '@/store/session/thunks';
 
@@ -19,11 +20,14 @@ interface SignInSteps {
 
 export function useSignIn(): SignInSteps {
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const showFailure = useFailureToast();
   const [requestCode] = useRequestCodeMutation();
   const [updateAccount] = useUpdateAccountMutation();
 
   async function reportFailure(step: Promise<unknown>, title: TranslationKey): Promise<boolean> {
+    // The failure of an earlier attempt must not follow the user to the next screen.
+    showToast(null);
     try {
       await step;
       return true;

@@ -100,6 +100,21 @@ describe('code step', () => {
     expect(screen.getByLabelText('Code')).toBeOnTheScreen();
   });
 
+  it('removes the toast of a wrong code after the right one', async () => {
+    const { server } = await submitEmail();
+    server.handle('POST /auth/verify-code', ({ body }) => {
+      if (body.code === '000000') {
+        throw createApiError(401, 'invalidCode', 'That code is wrong or has expired');
+      }
+      return { token: 'new-token', user: server.user };
+    });
+    await enterText('Code', '000000');
+
+    await enterText('Code', '123456');
+
+    expect(screen.queryByText(/wrong or has expired/)).toBeNull();
+  });
+
   it('explains a code that is too short', async () => {
     await submitEmail();
     await enterText('Code', '123');
