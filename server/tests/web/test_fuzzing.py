@@ -7,7 +7,7 @@ from functools import partial
 import pytest
 import schemathesis
 from flask import session
-from hypothesis import given, settings
+from hypothesis import example, given, settings
 from hypothesis import strategies as st
 from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
@@ -141,8 +141,9 @@ def test_socket_command_gets_a_command_or_a_client_error(app, account, outcomes)
 def test_handshake_with_any_other_auth_is_unauthorized(app, outcomes):
     @settings(max_examples=10 * EXAMPLE_COUNT)
     @given(JSON_VALUES | st.fixed_dictionaries({"token": JSON_VALUES}))
+    @example({"token": ""})
     def check_refusal(auth):
-        with pytest.raises(InvalidSessionError):
+        with app.test_request_context(), pytest.raises(InvalidSessionError):
             authenticate_token(parse_token(auth))
         outcomes["unauthorized"] += 1
 
