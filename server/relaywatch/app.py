@@ -14,7 +14,8 @@ from relaywatch.channels.routes import blueprint as channels_blueprint
 from relaywatch.cli import provision_device
 from relaywatch.commands.routes import blueprint as commands_blueprint
 from relaywatch.config import Settings, load_settings
-from relaywatch.database import ENGINE_OPTIONS, db
+from relaywatch.database import db
+from relaywatch.database_app import configure_database_app
 from relaywatch.devices.routes import blueprint as devices_blueprint
 from relaywatch.error_handlers import register_error_handlers
 from relaywatch.events.routes import blueprint as events_blueprint
@@ -51,15 +52,12 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     # docs_path=None: the documentation page would load scripts from a CDN.
     app = APIFlask(__name__, title="Relaywatch", version="1", docs_path=None)
     app.config.update(
-        SETTINGS=settings,
         SECRET_KEY=settings.secret_key.get_secret_value(),
-        SQLALCHEMY_DATABASE_URI=settings.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
         OPENAPI_VERSION="3.1.0",
         AUTO_404_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
     )
-    db.init_app(app)
+    configure_database_app(app, settings)
     Migrate(app, db, directory=str(Path(__file__).parent / "migrations"))
     login_manager.init_app(app)
     configure_mail(app, settings)

@@ -10,9 +10,9 @@ from flask import Flask
 from gevent.event import Event
 from sqlalchemy.exc import OperationalError
 
-from relaywatch.app import create_app
 from relaywatch.config import Settings, load_settings
 from relaywatch.database import db, limit_idle_transactions
+from relaywatch.database_app import configure_database_app
 from relaywatch.garbage_collection import tune_garbage_collector
 from relaywatch.gateway.authentication import Authenticator
 from relaywatch.gateway.clocks import DatabaseClock
@@ -40,7 +40,8 @@ def run_gateway() -> None:
     stop_requested = Event()
     for signal_number in (signal.SIGTERM, signal.SIGINT):
         gevent.signal_handler(signal_number, stop_requested.set)
-    app = create_app(settings)
+    app = Flask(__name__)
+    configure_database_app(app, settings)
     configure_planner(app)
     limit_idle_transactions(app)
     raise_open_file_limit()
