@@ -27,7 +27,7 @@ MUTATIONS = {
     ),
     "no-close-after-listening-gap": Mutation("relaywatch/web.py", "on_failure=connections.suspend,", ""),
     "acknowledge-before-commit": Mutation(
-        "relaywatch/gateway/server.py",
+        "relaywatch/gateway/reader.py",
         "self._writer.add_report(connection, frame)",
         "from relaywatch.protocol import ReportAckFrame; connection.socket.send_frame(ReportAckFrame(seq=frame.seq));"
         " self._writer.add_report(connection, frame)",

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from relaywatch.gateway.clocks import DeviceClock
 from relaywatch.gateway.frame_socket import FrameSocket
-from relaywatch.protocol import ErrorFrame
+from relaywatch.protocol import ErrorFrame, FrameError
 
 logger = logging.getLogger(__name__)
 
@@ -43,6 +43,10 @@ class Connection:
 
 
 ConnectionsBySerial = dict[str, Connection]
+
+
+def build_error_frame(error: FrameError) -> ErrorFrame:
+    return ErrorFrame(code="invalidFrame", message=str(error))
 
 
 def close_idle_connections(connections: ConnectionsBySerial, monotonic_time: float) -> None:

@@ -2,6 +2,7 @@
 
 import socket
 import ssl
+from collections.abc import Callable, Iterator
 from contextlib import suppress
 
 import gevent
@@ -16,37 +17,53 @@ READ_EVENT = 1
 
 
 class FrameSocket:
-    """One greenlet receives. Any greenlet can send, and sending never waits, so a slow device delays no other."""
+    """Any greenlet can send, and sending never waits, so a slow device delays no other."""
 
     def __init__(self, tcp_socket: socket.socket, tls_context: ssl.SSLContext | None) -> None:
+        """Take over the file descriptor of `tcp_socket`; closing `tcp_socket` afterwards has no effect."""
         tcp_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         tcp_socket.setsockopt(socket.SOL_SOCKET, socket.SO_SNDBUF, SEND_BUFFER_BYTES)
-        if tls_context is not None:
-            # The handshake happens within the first `receive_frame`, and so within the limits that precede `hello`.
-            tcp_socket = tls_context.wrap_socket(tcp_socket, server_side=True, do_handshake_on_connect=False)
-        tcp_socket.setblocking(False)
+        if tls_context is None:
+            self._socket = socket.socket(fileno=tcp_socket.detach())
+        else:
+            # The handshake happens within `wait_for_frame`, and so within the limits that precede `hello`.
+            self._socket = tls_context.wrap_socket(tcp_socket, server_side=True, do_handshake_on_connect=False)
+        self._socket.setblocking(False)
         self.is_open = True
-        self._socket = tcp_socket
-        self._read_watcher = gevent.get_hub().loop.io(tcp_socket.fileno(), READ_EVENT)
+        self._read_watcher = gevent.get_hub().loop.io(self._socket.fileno(), READ_EVENT)
         self._buffer = b""
 
-    def receive_frame(self) -> DeviceFrame:
-        """Raises FrameError, or OSError when the connection has ended."""
-        while b"\n" not in self._buffer:
-            if len(self._buffer) >= MAX_FRAME_BYTES:
-                raise FrameError(f"frame must be at most {MAX_FRAME_BYTES} bytes")
-            self._buffer += self._receive_bytes()
-        line, newline, self._buffer = self._buffer.partition(b"\n")
-        return parse_device_frame(line + newline)
+    def start_watching(self, on_readable: Callable[[], None]) -> None:
+        self._read_watcher.start(on_readable)
 
-    def _receive_bytes(self) -> bytes:
-        gevent.socket.wait(self._read_watcher)
+    def stop_watching(self) -> None:
+        self._read_watcher.stop()
+
+    def wait_for_frame(self) -> DeviceFrame:
+        """Return the next frame, and leave later ones in the buffer."""
+        while (frame := next(self.read_frames(), None)) is None:
+            gevent.socket.wait(self._read_watcher)
+        return frame
+
+    def read_frames(self) -> Iterator[DeviceFrame]:
+        """Yield frames that have arrived, without waiting. Raises FrameError, or OSError after the connection ends."""
+        if not self.is_open:
+            raise ConnectionAbortedError("closed by the gateway")
+        if b"\n" not in self._buffer:
+            self._buffer += self._read_bytes()
+        while b"\n" in self._buffer:
+            line, newline, self._buffer = self._buffer.partition(b"\n")
+            yield parse_device_frame(line + newline)
+        if len(self._buffer) >= MAX_FRAME_BYTES:
+            raise FrameError(f"frame must be at most {MAX_FRAME_BYTES} bytes")
+
+    def _read_bytes(self) -> bytes:
         try:
             data = self._socket.recv(RECEIVE_BYTES)
         except (BlockingIOError, ssl.SSLWantReadError):
             return b""
-        if not data or not self.is_open:
-            raise ConnectionAbortedError("connection closed")
+        if not data:
+            raise ConnectionAbortedError("closed by the device")
         return data
 
     def send_frame(self, frame: ServerFrame) -> None:
@@ -60,7 +77,7 @@ class FrameSocket:
             self.shut_down()
 
     def shut_down(self) -> None:
-        """End the connection and wake the receiving greenlet, which then calls `close`."""
+        """End the connection and make the socket readable, so that its reader calls `close`."""
         self.is_open = False
         with suppress(OSError):
             self._socket.shutdown(socket.SHUT_RDWR)

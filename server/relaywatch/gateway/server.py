@@ -1,30 +1,27 @@
-"""The life of one device socket: `hello`, then reports, within the limits that protect the other devices."""
+"""A new device socket until it has authenticated, within the limits that protect the other devices."""
 
 import logging
 import socket
 import ssl
 import time
 from collections import OrderedDict
-from contextlib import closing
+from contextlib import ExitStack
 
 import gevent
 
 from relaywatch.gateway.authentication import Authenticator
 from relaywatch.gateway.clocks import DeviceClock
-from relaywatch.gateway.connections import Connection, ConnectionsBySerial
+from relaywatch.gateway.connections import Connection, ConnectionsBySerial, build_error_frame
 from relaywatch.gateway.frame_socket import FrameSocket
-from relaywatch.gateway.throttle import TokenBucket
+from relaywatch.gateway.reader import Reader
 from relaywatch.gateway.writer import Writer
-from relaywatch.protocol import ConfigAckFrame, ErrorFrame, FrameError, HelloFrame, ReportFrame
+from relaywatch.protocol import ErrorFrame, FrameError, HelloFrame
 
 logger = logging.getLogger(__name__)
 
 HELLO_TIMEOUT_SEC = 10
 # All devices of a gateway at once. With less, slow handshakes after a restart would keep evicting each other.
 MAX_SOCKETS_BEFORE_HELLO = 10_000
-MAX_FRAMES_PER_SEC = 200
-# Twice the report buffer that a device must have, so a resend after a reconnect is not slowed down.
-MAX_FRAME_BURST = 2000
 
 HELLO_TIMEOUT = ErrorFrame(code="helloTimeout", message=f"hello must arrive within {HELLO_TIMEOUT_SEC} s")
 TOO_MANY_CONNECTIONS = ErrorFrame(
@@ -65,9 +62,13 @@ class SocketHandler:
         self._sockets_before_hello = SocketLimit(MAX_SOCKETS_BEFORE_HELLO)
 
     def handle_socket(self, tcp_socket: socket.socket, address: tuple[str, int]) -> None:
+        """Return when a `Reader` has taken over the socket, or when it has been closed."""
         try:
-            with closing(FrameSocket(tcp_socket, self._tls_context)) as frame_socket:
-                self._serve_connection(self._open_connection(frame_socket))
+            with ExitStack() as cleanup:
+                frame_socket = FrameSocket(tcp_socket, self._tls_context)
+                cleanup.callback(frame_socket.close)
+                Reader(self._open_connection(frame_socket), self._connections, self._writer).start_reading()
+                cleanup.pop_all()
         except (OSError, FrameError) as error:
             logger.info("address=%s closed before hello: %s", address[0], error)
 
@@ -82,7 +83,7 @@ class SocketHandler:
         self._sockets_before_hello.add_socket(frame_socket)
         try:
             with gevent.Timeout(HELLO_TIMEOUT_SEC, TimeoutError(HELLO_TIMEOUT.message)):
-                frame = frame_socket.receive_frame()
+                frame = frame_socket.wait_for_frame()
             if not isinstance(frame, HelloFrame):
                 raise FrameError(f"type: the first frame must be hello, got {frame.type}")
             return frame
@@ -94,34 +95,3 @@ class SocketHandler:
             raise
         finally:
             self._sockets_before_hello.remove_socket(frame_socket)
-
-    def _serve_connection(self, connection: Connection) -> None:
-        try:
-            self._receive_frames(connection)
-        except FrameError as error:
-            connection.abort(build_error_frame(error))
-        except OSError as error:
-            logger.info("serial=%s disconnected: %s", connection.serial, error)
-        finally:
-            if self._connections.get(connection.serial) is connection:
-                del self._connections[connection.serial]
-
-    def _receive_frames(self, connection: Connection) -> None:
-        """While this greenlet waits for a token or for the writer, TCP makes the device wait too."""
-        token_bucket = TokenBucket(MAX_FRAMES_PER_SEC, MAX_FRAME_BURST)
-        while connection.socket.is_open:
-            frame = connection.socket.receive_frame()
-            arrival_time = connection.last_frame_time = time.monotonic()
-            if isinstance(frame, ReportFrame):
-                connection.clock.add_sample(frame.uptime_ms, arrival_time)
-                self._writer.add_report(connection, frame)
-            elif isinstance(frame, ConfigAckFrame):
-                self._writer.add_config_ack(connection, frame)
-            else:
-                raise FrameError("type: hello must be sent only once")
-            if (delay_sec := token_bucket.take_token(arrival_time)) > 0:
-                gevent.sleep(delay_sec)
-
-
-def build_error_frame(error: FrameError) -> ErrorFrame:
-    return ErrorFrame(code="invalidFrame", message=str(error))

@@ -1,6 +1,8 @@
 """The one greenlet that stores reports: each batch is whatever arrived while the previous one was being stored."""
 
 import logging
+from collections import deque
+from collections.abc import Callable
 
 import gevent
 from flask import Flask
@@ -30,14 +32,18 @@ class Writer:
         self._queue: dict[Connection, list[ReportFrame]] = {}
         self._report_count = 0
         self._has_new_frames = Event()
-        self._has_capacity = Event()
+        self._capacity_callbacks: deque[Callable[[], None]] = deque()
         self._is_draining = False
 
+    def has_capacity(self) -> bool:
+        """Readers pause while this is false, so that overload slows devices down and memory does not grow."""
+        return self._report_count < MAX_QUEUED_REPORTS and not self._is_draining
+
+    def add_capacity_callback(self, callback: Callable[[], None]) -> None:
+        """Call `callback` once when there is capacity. The oldest goes first, so overload starves no device."""
+        self._capacity_callbacks.append(callback)
+
     def add_report(self, connection: Connection, frame: ReportFrame) -> None:
-        """Wait while the queue is full, so that overload slows devices down and memory does not grow."""
-        while self._report_count >= MAX_QUEUED_REPORTS or self._is_draining:
-            self._has_capacity.clear()
-            self._has_capacity.wait()
         self._queue.setdefault(connection, []).append(frame)
         self._report_count += 1
         self._has_new_frames.set()
@@ -66,7 +72,8 @@ class Writer:
         self._queue = {}
         self._report_count = 0
         self._has_new_frames.clear()
-        self._has_capacity.set()
+        while self._capacity_callbacks and self.has_capacity():
+            self._capacity_callbacks.popleft()()
         return batch
 
     def _write_batch(self, batch: Batch) -> None:

@@ -5,12 +5,14 @@ import socket
 import threading
 from contextlib import suppress
 
+import psutil
 import pytest
 from sqlalchemy import text
 
 from dev.waiting import wait_until
 from relaywatch.database import db
-from relaywatch.gateway.server import MAX_FRAME_BURST
+from relaywatch.gateway.reader import MAX_FRAME_BURST
+from relaywatch.gateway.writer import MAX_QUEUED_REPORTS
 from relaywatch.members.access import lock_devices
 from relaywatch.protocol import MAX_FRAME_BYTES
 from relaywatch.realtime.publisher import publish_to_gateways
@@ -75,6 +77,29 @@ def test_second_hello_is_refused(device, connect_device):
     assert raw_device.wait_for_error_code() == "invalidFrame"
 
 
+def test_report_in_the_packet_of_hello_is_stored(device, open_socket):
+    raw_device = open_socket(device)
+
+    raw_device.send_frames(raw_device.build_hello(), raw_device.build_report(inputs=1))
+
+    assert raw_device.wait_for_frame("reportAck")["seq"] == 1
+
+
+@pytest.mark.parametrize("hello_fields", [{}, {"secret": "wrong"}, {"type": "unknown"}])
+def test_ended_connection_releases_its_socket(stack, device, open_socket, hello_fields):
+    gateway = psutil.Process(stack.get_pid("gateway"))
+    initial_descriptor_count = gateway.num_fds()
+
+    for _ in range(30):
+        raw_device = open_socket(device)
+        raw_device.send_hello(**hello_fields)
+        raw_device.receive_frame()
+        raw_device.close()
+
+    # The margin is for the database connections that the pool has opened meanwhile.
+    assert wait_until(lambda: gateway.num_fds() < initial_descriptor_count + 10)
+
+
 def test_socket_without_hello_is_closed_after_the_timeout(device, open_socket):
     assert open_socket(device).wait_for_error_code() == "helloTimeout"
 
@@ -97,6 +122,21 @@ def test_flooding_device_is_slowed_down_and_delays_no_other(device, other_device
     flooding_device.socket.shutdown(socket.SHUT_RDWR)
     sender.join()
     assert device.last_seq < len(reports) / 4
+
+
+def test_reports_beyond_the_queue_limit_are_all_stored(owner, now, connect_device):
+    device_count = 3 * MAX_QUEUED_REPORTS // MAX_FRAME_BURST
+    devices = [factories.create_device(owner, last_seen_at=now) for _ in range(device_count)]
+    raw_devices = [connect_device(device) for device in devices]
+    db.session.execute(text("LOCK TABLE devices"))
+
+    for raw_device in raw_devices:
+        raw_device.send_frames(*[raw_device.build_report() for _ in range(MAX_FRAME_BURST)])
+    db.session.rollback()
+
+    for raw_device in raw_devices:
+        raw_device.wait_until_acknowledged()
+    assert [device.state_version for device in devices] == [MAX_FRAME_BURST] * device_count
 
 
 def test_device_that_does_not_read_is_disconnected(stack, device, connect_device):

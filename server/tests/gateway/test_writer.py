@@ -3,7 +3,6 @@
 import time
 from uuid import uuid4
 
-import gevent
 import pytest
 from sqlalchemy import select
 
@@ -33,6 +32,11 @@ def writer(app):
     clock = DatabaseClock()
     clock.synchronize()
     return Writer(app, clock)
+
+
+def fill_queue(writer, connection, source):
+    for _ in range(MAX_QUEUED_REPORTS):
+        writer.add_report(connection, source.build_report())
 
 
 def drain_writer(writer):
@@ -73,17 +77,31 @@ def test_replaced_connection_is_closed_without_an_acknowledgement(writer, connec
     assert (connection.socket.frames, connection.socket.is_open) == ([REPLACED], False)
 
 
-def test_full_queue_makes_a_reader_wait_until_the_writer_takes_a_batch(writer, connection, source):
-    for _ in range(MAX_QUEUED_REPORTS):
-        writer.add_report(connection, source.build_report())
-    reader = gevent.spawn(writer.add_report, connection, source.build_report())
-    gevent.idle()
-    assert not reader.ready()
+def test_full_queue_has_no_capacity(writer, connection, source):
+    fill_queue(writer, connection, source)
 
-    reader.link(lambda _reader: writer.start_draining())
+    assert not writer.has_capacity()
+
+
+def test_capacity_goes_to_the_reader_that_has_waited_longest(writer, connection, source):
+    stored_batch_counts = {}
+
+    def read_first_socket():
+        stored_batch_counts["first"] = len(connection.socket.frames)
+        fill_queue(writer, connection, source)
+        writer.add_capacity_callback(read_first_socket)
+
+    def read_second_socket():
+        stored_batch_counts["second"] = len(connection.socket.frames)
+        writer.start_draining()
+
+    fill_queue(writer, connection, source)
+    writer.add_capacity_callback(read_first_socket)
+    writer.add_capacity_callback(read_second_socket)
+
     writer.run()
 
-    assert [frame.seq for frame in connection.socket.frames] == [MAX_QUEUED_REPORTS, MAX_QUEUED_REPORTS + 1]
+    assert stored_batch_counts == {"first": 0, "second": 1}
 
 
 @pytest.mark.parametrize(
