@@ -30,6 +30,8 @@ ENGINE_OPTIONS = {
     "pool_size": 10,
     "max_overflow": 5,
     "pool_timeout": 10,
+    # The connection that was used last has its statements prepared and its backend's memory in the CPU cache.
+    "pool_use_lifo": True,
 }
 
 # Frequent statements are constants, because building one takes about as long as running it.
@@ -79,9 +81,9 @@ def acquire_advisory_lock(key: str) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
-def fetch_dicts(statement: Executable) -> list[dict[str, Any]]:
+def fetch_dicts(statement: Executable, **parameters: object) -> list[dict[str, Any]]:
     """Return rows as plain dictionaries, which pydantic validates several times faster than ORM objects."""
-    result = db.session.execute(statement)
+    result = db.session.execute(statement, parameters)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 

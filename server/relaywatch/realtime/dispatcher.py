@@ -19,6 +19,8 @@ logger = logging.getLogger(__name__)
 MAX_QUEUED_EVENTS = 20_000
 # Encoding one batch delays other greenlets by a few milliseconds.
 MAX_EVENTS_PER_QUERY = 100
+# Lets events share a query, and lets states and command results, which people wait for, go out first.
+EVENT_BATCH_DELAY_SEC = 0.015
 
 EVENT_ROWS = select(Event.__table__).where(Event.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False)))))
 
@@ -57,6 +59,8 @@ class Dispatcher:
     def send_events_forever(self) -> NoReturn:
         while True:
             references = [self.event_queue.get()]
+            if self.event_queue.qsize() < MAX_EVENTS_PER_QUERY:
+                gevent.sleep(EVENT_BATCH_DELAY_SEC)
             while len(references) < MAX_EVENTS_PER_QUERY and not self.event_queue.empty():
                 references.append(self.event_queue.get())
             try:
@@ -66,8 +70,9 @@ class Dispatcher:
                 self.connections.close_all_transports()
 
     def send_events(self, references: list[EventReference]) -> None:
-        # This commits, because after a rollback psycopg discards the connection's prepared statements.
-        with self.app.app_context(), db.session.begin():
+        with self.app.app_context():
+            # BEGIN and COMMIT would triple the round trips.
+            db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             events = load_events([event_id for _, event_id in references])
         for name, event_id in dict.fromkeys(references):
             # An event is missing if its device has been removed since.
@@ -80,5 +85,5 @@ class Dispatcher:
 
 
 def load_events(event_ids: list[str]) -> dict[str, dict[str, Any]]:
-    events = EventListSchema.model_validate(fetch_dicts(EVENT_ROWS.params(ids=event_ids)))
+    events = EventListSchema.model_validate(fetch_dicts(EVENT_ROWS, ids=event_ids))
     return {event["id"]: event for event in events.model_dump(mode="json")}
