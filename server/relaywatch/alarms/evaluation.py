@@ -4,20 +4,19 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from typing import Any
 
-from pydantic_core import to_json
+import msgspec
 from sqlalchemy import any_, bindparam, func, select, text, update
 
 from relaywatch.alarms.evaluator import Reading, Rule, RuleState, Transition, evaluate_reading, get_debounce_end
 from relaywatch.alarms.models import AlarmRule
-from relaywatch.alarms.service import apply_transitions
+from relaywatch.bulk_writes import BulkWrite, queue_write
 from relaywatch.database import db
 from relaywatch.devices.models import OFFLINE_TIMEOUT, Device
 from relaywatch.realtime.publisher import publish_to_gateways
 
 REPORT_REQUEST_INTERVAL = timedelta(seconds=1)
 
-# Both statements take one JSON parameter, which is several times faster to encode than an array for each column.
-# This one omits a rule that has no running debounce and whose input has `held_value` in every reading.
+# This omits a rule that has no running debounce and whose input has `held_value` in every reading.
 SELECT_AFFECTED_RULES = text("""
     SELECT device_id, input_index, trigger, debounce_sec, armed_at, held_value, edge_at, edge_uptime_ms
     FROM json_to_recordset(:masks) AS masks(serial text, on_mask integer, off_mask integer)
@@ -28,16 +27,19 @@ SELECT_AFFECTED_RULES = text("""
         OR (CASE WHEN held_value THEN off_mask ELSE on_mask END) & (1 << (input_index - 1)) <> 0
     )
 """)
-UPDATE_RULE_STATES = text("""
+UPDATE_RULE_STATES = BulkWrite(
+    "alarm_rules",
+    """
     UPDATE alarm_rules
     SET held_value = states.held_value, edge_at = states.edge_at, edge_uptime_ms = states.edge_uptime_ms,
         report_due_at = states.report_due_at
-    FROM json_to_recordset(:states) AS states(
+    FROM json_to_recordset(:alarm_rules) AS states(
         serial text, input_index smallint,
         held_value boolean, edge_at timestamptz, edge_uptime_ms bigint, report_due_at timestamptz
     )
     WHERE device_id = serial AND alarm_rules.input_index = states.input_index
-""")
+    """,
+)
 
 DUE_SERIALS = select(AlarmRule.device_id).where(AlarmRule.report_due_at <= bindparam("now")).scalar_subquery()
 # With IN instead of the array, PostgreSQL may scan all devices and look up the rules of each.
@@ -48,8 +50,11 @@ LOCK_DEVICES_WITH_DUE_REPORT = (
 )
 
 
-def evaluate_readings(readings_by_serial: Mapping[str, Sequence[Reading]], now: datetime) -> None:
-    """Raise and clear alarms. The caller holds the device rows' locks and passes each device's readings in order."""
+def evaluate_readings(readings_by_serial: Mapping[str, Sequence[Reading]]) -> dict[tuple[str, int], list[Transition]]:
+    """Store the rules' new states and return their transitions, which the caller passes to `apply_transitions`.
+
+    The caller holds the device rows' locks and passes each device's readings in order.
+    """
     changed_states: list[dict[str, Any]] = []
     transitions_by_rule: dict[tuple[str, int], list[Transition]] = {}
     for serial, rule, stored_state in load_affected_rules(readings_by_serial):
@@ -60,15 +65,13 @@ def evaluate_readings(readings_by_serial: Mapping[str, Sequence[Reading]], now: 
                 transitions_by_rule.setdefault((serial, rule.input_index), []).extend(transitions)
         if state != stored_state:
             changed_states.append(build_state_row(serial, rule, state))
-    if changed_states:
-        db.session.execute(UPDATE_RULE_STATES, {"states": to_json(changed_states).decode()})
-    if transitions_by_rule:
-        apply_transitions(transitions_by_rule, now)
+    queue_write(UPDATE_RULE_STATES, changed_states)
+    return transitions_by_rule
 
 
 def load_affected_rules(readings_by_serial: Mapping[str, Sequence[Reading]]) -> list[tuple[str, Rule, RuleState]]:
     masks = [build_mask_row(serial, readings) for serial, readings in readings_by_serial.items()]
-    rows = db.session.execute(SELECT_AFFECTED_RULES, {"masks": to_json(masks).decode()}).all()
+    rows = db.session.execute(SELECT_AFFECTED_RULES, {"masks": msgspec.json.encode(masks).decode()}).all()
     return [
         (serial, Rule(input_index, trigger, debounce_sec, armed_at), RuleState(held_value, edge_at, edge_uptime_ms))
         for serial, input_index, trigger, debounce_sec, armed_at, held_value, edge_at, edge_uptime_ms in rows

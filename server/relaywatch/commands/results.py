@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, text
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
+from relaywatch.bulk_writes import BulkWrite, queue_write
 from relaywatch.commands.models import IS_PENDING, Command, CommandState
 from relaywatch.commands.schemas import CommandSchema
 from relaywatch.database import db
@@ -62,24 +62,22 @@ LOCK_OVERDUE_ROWS = (
     .where(IS_PENDING, Command.sent_at + COMMAND_TIMEOUT <= bindparam("now"))
     .with_for_update(of=[Device, Command], key_share=True, skip_locked=True)
 )
-UPDATE_RESULTS = text("""
-    WITH new AS (
-        SELECT * FROM json_to_recordset(:commands) AS command (
-            cmd_id uuid, serial text, user_id uuid, state text, event_id uuid, result text, error_code text,
-            sent_at timestamptz, ack_at timestamptz, switched_at timestamptz
-        )
-    ), updated_commands AS (
-        UPDATE commands SET state = new.state, error_code = new.error_code, ack_at = new.ack_at
-        FROM new WHERE commands.cmd_id = new.cmd_id
-    ), updated_events AS (
-        UPDATE events SET command_result = new.result, ack_at = new.ack_at, started_at = new.switched_at
-        FROM new WHERE events.id = new.event_id
-    ), newest_confirmed AS (
-        SELECT DISTINCT ON (serial) * FROM new WHERE ack_at IS NOT NULL ORDER BY serial, ack_at DESC, sent_at DESC
-    )
-    UPDATE devices SET last_operator_id = user_id, last_operated_at = ack_at
-    FROM newest_confirmed WHERE devices.serial = newest_confirmed.serial
-""")
+UPDATE_COMMANDS = BulkWrite(
+    "commands",
+    """
+    UPDATE commands SET state = new.state, error_code = new.error_code, ack_at = new.ack_at
+    FROM json_to_recordset(:commands) AS new (cmd_id uuid, state text, error_code text, ack_at timestamptz)
+    WHERE commands.cmd_id = new.cmd_id
+    """,
+)
+UPDATE_EVENTS = BulkWrite(
+    "events",
+    """
+    UPDATE events SET command_result = new.result, ack_at = new.ack_at, started_at = new.switched_at
+    FROM json_to_recordset(:events) AS new (event_id uuid, result text, ack_at timestamptz, switched_at timestamptz)
+    WHERE events.id = new.event_id
+    """,
+)
 
 
 def load_unanswered_commands(cmd_ids: Collection[UUID]) -> dict[tuple[str, UUID], CommandRow]:
@@ -116,9 +114,9 @@ def expire_pending_commands(now: datetime) -> None:
 
 
 def store_results(commands: Sequence[CommandRow]) -> None:
-    """Update the commands, their events and the last operators. The caller holds the device rows' locks."""
-    if commands:
-        db.session.execute(UPDATE_RESULTS, {"commands": to_json(commands).decode()})
+    """Update the commands and their events. The caller holds the device rows' locks."""
+    queue_write(UPDATE_COMMANDS, commands)
+    queue_write(UPDATE_EVENTS, commands)
     for command in commands:
         publish_to_members(command.serial, "command.update", CommandSchema.model_validate(command))
         publish_event(command.serial, command.event_id)

@@ -1,13 +1,13 @@
-"""Device rows as ingestion reads and writes them. They travel as JSON, which encodes faster than arrays."""
+"""Device rows as ingestion reads and writes them."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import text
 
+from relaywatch.bulk_writes import BulkWrite, queue_write
 from relaywatch.database import db
 
 
@@ -29,6 +29,9 @@ class DeviceRow:
     net_partner_serial: str | None
     is_marked_offline: bool
     claimed_at: datetime | None
+    # Not loaded. A report that confirms a command sets both.
+    last_operator_id: UUID | None = None
+    last_operated_at: datetime | None = None
 
 
 LOCK_DEVICES = text("""
@@ -40,17 +43,22 @@ LOCK_DEVICES = text("""
     FOR NO KEY UPDATE SKIP LOCKED
 """)
 
-UPDATE_DEVICES = text("""
+UPDATE_DEVICES = BulkWrite(
+    "devices",
+    """
     UPDATE devices
     SET boot_id = new.boot_id, last_seq = new.last_seq, inputs = new.inputs, outputs = new.outputs,
         last_seen_at = new.last_seen_at, state_version = new.state_version,
-        confirmed_config_version = new.confirmed_config_version
-    FROM json_to_recordset(:rows) AS new (
+        confirmed_config_version = new.confirmed_config_version,
+        last_operator_id = CASE WHEN new.operated_at IS NULL THEN last_operator_id ELSE new.operator_id END,
+        last_operated_at = coalesce(new.operated_at, last_operated_at)
+    FROM json_to_recordset(:devices) AS new (
         serial text, boot_id text, last_seq bigint, inputs int, outputs int, last_seen_at timestamptz,
-        state_version bigint, confirmed_config_version int
+        state_version bigint, confirmed_config_version int, operator_id uuid, operated_at timestamptz
     )
     WHERE devices.serial = new.serial
-""")
+    """,
+)
 
 
 def lock_device_rows(serials: Collection[str]) -> dict[str, DeviceRow]:
@@ -59,6 +67,22 @@ def lock_device_rows(serials: Collection[str]) -> dict[str, DeviceRow]:
     return {row[0]: DeviceRow(*row) for row in rows}
 
 
-def update_device_rows(rows: Sequence[DeviceRow]) -> None:
-    if rows:
-        db.session.execute(UPDATE_DEVICES, {"rows": to_json(rows).decode()})
+def update_device_rows(rows: Iterable[DeviceRow]) -> None:
+    queue_write(UPDATE_DEVICES, [build_new_values(row) for row in rows])
+
+
+def build_new_values(row: DeviceRow) -> dict[str, object]:
+    """PostgreSQL parses every field that it is sent, so this omits those that `UPDATE_DEVICES` does not need."""
+    values: dict[str, object] = {
+        "serial": row.serial,
+        "boot_id": row.boot_id,
+        "last_seq": row.last_seq,
+        "inputs": row.inputs,
+        "outputs": row.outputs,
+        "last_seen_at": row.last_seen_at,
+        "state_version": row.state_version,
+        "confirmed_config_version": row.confirmed_config_version,
+    }
+    if row.last_operated_at:
+        values |= {"operator_id": row.last_operator_id, "operated_at": row.last_operated_at}
+    return values

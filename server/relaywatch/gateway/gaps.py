@@ -4,11 +4,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from pydantic_core import to_json
-from sqlalchemy import text
 from uuid_utils.compat import uuid7
 
-from relaywatch.database import db
+from relaywatch.bulk_writes import BulkWrite, queue_write
 from relaywatch.events.models import ConnectionChange
 from relaywatch.gateway.device_rows import DeviceRow
 from relaywatch.realtime.publisher import publish_events
@@ -19,7 +17,9 @@ GAP_TEXTS: dict[ConnectionChange, str] = {
     "reportsLost": "Some reports were lost",
 }
 # After a power cut, thousands of devices restart in the same batch.
-INSERT_EVENTS = text("INSERT INTO events SELECT * FROM json_populate_recordset(CAST(NULL AS events), :events)")
+INSERT_EVENTS = BulkWrite(
+    "events", "INSERT INTO events SELECT * FROM json_populate_recordset(CAST(NULL AS events), :events)"
+)
 
 # Values by column of `Event`.
 GapEvent = dict[str, Any]
@@ -46,6 +46,5 @@ def build_gap_event(device: DeviceRow, gap: ConnectionChange, at: datetime) -> G
 
 
 def log_gap_events(events: Sequence[GapEvent]) -> None:
-    if events:
-        db.session.execute(INSERT_EVENTS, {"events": to_json(events).decode()})
-        publish_events((event["device_id"], event["id"]) for event in events)
+    queue_write(INSERT_EVENTS, events)
+    publish_events((event["device_id"], event["id"]) for event in events)

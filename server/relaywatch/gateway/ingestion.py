@@ -8,6 +8,7 @@ from uuid_utils.compat import uuid7
 
 from relaywatch.alarms.evaluation import evaluate_readings
 from relaywatch.alarms.offline import mark_online_devices
+from relaywatch.alarms.service import apply_transitions
 from relaywatch.channels.models import ChannelKind
 from relaywatch.commands.results import CommandRow, apply_acknowledgement, load_unanswered_commands, store_results
 from relaywatch.devices.queries import build_device_state
@@ -114,12 +115,16 @@ class IngestionBatch:
     ) -> None:
         apply_acknowledgement(command, report, device.outputs, at, self._now)
         self._answered_commands.append(command)
+        if command.ack_at:
+            device.last_operator_id, device.last_operated_at = command.user_id, command.ack_at
         if command.switched_at:
             # The command's own event records this change, so it gets no output event.
             device.outputs = set_channel_value(device.outputs, command.output_index, command.value)
 
     def store_changes(self) -> None:
-        update_device_rows(list(self._devices.values()))
+        # This is the last query of a usual batch, so all of the writes that follow share a round trip.
+        transitions_by_rule = evaluate_readings(self._readings)
+        update_device_rows(self._devices.values())
         log_gap_events(self._gap_events)
         log_channel_events(self._changes)
         # `state` precedes `command.update`, so a switch that stops being pending already has its new value.
@@ -127,8 +132,8 @@ class IngestionBatch:
         store_results(self._answered_commands)
         if returned_serials := [serial for serial in self._readings if self._devices[serial].is_marked_offline]:
             mark_online_devices(returned_serials, self._now)
-        if self._readings:
-            evaluate_readings(self._readings, self._now)
+        if transitions_by_rule:
+            apply_transitions(transitions_by_rule, self._now)
 
 
 def list_changes(serial: str, kind: ChannelKind, old_mask: int, new_mask: int, at: datetime) -> Iterator[ChannelEvent]:

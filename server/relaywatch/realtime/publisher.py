@@ -4,10 +4,12 @@ from collections.abc import Iterable, Iterator
 from typing import Any, Literal
 from uuid import UUID
 
+import msgspec
 from pydantic_core import to_json
-from sqlalchemy import event, text
+from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
+from relaywatch.bulk_writes import execute_with_writes
 from relaywatch.database import db
 from relaywatch.devices.schemas import DeviceStateSchema
 from relaywatch.realtime.listener import Message
@@ -17,10 +19,12 @@ GATEWAY_CHANNEL = "relaywatch_gateways"
 # NOTIFY accepts 7,999 bytes; the remainder is for the envelope.
 MAX_CHUNK_BYTES = 7900
 # Each line is a channel, a tab and a payload; JSON escapes both separators. psycopg encodes an array far more slowly.
-NOTIFY = text(r"""
+NOTIFY = r"""
     SELECT pg_notify(split_part(line, E'\t', 1), split_part(line, E'\t', 2))
     FROM unnest(string_to_array(:lines, E'\n')) AS line
-""")
+"""
+# msgspec leaves the pydantic schemas to the hook.
+MESSAGE_ENCODER = msgspec.json.Encoder(enc_hook=lambda schema: msgspec.Raw(to_json(schema)))
 
 DeviceEventName = Literal["state", "presence", "channel.updated", "command.update"]
 GatewayMessageName = Literal["command", "config", "netConfig", "partnerState", "reportRequest", "connected"]
@@ -69,7 +73,7 @@ def queue_message(channel: str, name: str, key: str, payload: Any) -> None:
 
 
 def queue_messages(channel: str, messages: Iterable[Message]) -> None:
-    db.session.info.setdefault("messages", {}).setdefault(channel, []).extend(map(to_json, messages))
+    db.session.info.setdefault("messages", {}).setdefault(channel, []).extend(map(MESSAGE_ENCODER.encode, messages))
 
 
 def split_messages(messages: list[bytes]) -> Iterator[list[bytes]]:
@@ -85,7 +89,8 @@ def split_messages(messages: list[bytes]) -> Iterator[list[bytes]]:
         yield chunk
 
 
-@event.listens_for(db.session, "before_commit")
+# `insert` puts this before `flush_writes`, so that the messages and the writes share a statement.
+@event.listens_for(db.session, "before_commit", insert=True)
 def send_queued_messages(session: Session) -> None:
     # PostgreSQL merges equal payloads of one transaction; the chunk index keeps them distinct.
     lines = [
@@ -94,7 +99,7 @@ def send_queued_messages(session: Session) -> None:
         for index, chunk in enumerate(split_messages(messages))
     ]
     if lines:
-        session.execute(NOTIFY, {"lines": "\n".join(lines)})
+        execute_with_writes(session, NOTIFY, {"lines": "\n".join(lines)})
 
 
 @event.listens_for(db.session, "after_transaction_end")

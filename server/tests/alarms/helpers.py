@@ -8,6 +8,7 @@ from sqlalchemy import select
 from relaywatch.alarms.evaluation import evaluate_readings
 from relaywatch.alarms.rules import update_rules
 from relaywatch.alarms.schemas import AlarmRuleUpdateSchema
+from relaywatch.alarms.service import apply_transitions
 from relaywatch.database import db
 from relaywatch.events.models import Event
 from relaywatch.gateway.ingestion import InputReading
@@ -56,7 +57,7 @@ class InputSource:
 
     def store_readings(self, readings):
         self.device.inputs = readings[-1].inputs
-        evaluate_readings({self.device.serial: readings}, readings[-1].at)
+        apply_transitions(evaluate_readings({self.device.serial: readings}), readings[-1].at)
         db.session.commit()
         db.session.expire_all()
 

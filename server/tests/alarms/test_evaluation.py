@@ -1,11 +1,11 @@
 import pytest
-from sqlalchemy import event
 
 from relaywatch.alarms.evaluation import evaluate_readings, request_debounce_reports
 from relaywatch.channels.models import Channel
 from relaywatch.database import db
 from relaywatch.realtime.publisher import GATEWAY_CHANNEL
 from tests.alarms.helpers import list_events
+from tests.statements import count_statements
 
 
 def count_report_requests(now):
@@ -147,12 +147,12 @@ def test_no_report_is_requested_from_an_offline_device(source):
     assert count_report_requests(source.get_time(600)) == 0
 
 
-def test_batch_that_changes_no_rule_state_runs_one_statement(source, device, now):
+def test_batch_that_changes_no_rule_state_runs_one_statement(source, device):
     source.save_rule()
-    statements = []
-    event.listen(db.session.connection(), "before_cursor_execute", lambda *arguments: statements.append(arguments))
+    readings_by_serial = {device.serial: [source.build_reading(1, False)]}
 
-    evaluate_readings({device.serial: [source.build_reading(1, False)]}, now)
-    db.session.flush()
+    def commit_evaluation():
+        evaluate_readings(readings_by_serial)
+        db.session.commit()
 
-    assert len(statements) == 1
+    assert count_statements(commit_evaluation) == 1

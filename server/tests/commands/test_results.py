@@ -35,6 +35,26 @@ def test_acknowledged_command_sets_the_last_operator(owner, device, source, comm
     assert (device.last_operator_id, device.last_operated_at) == (owner.id, source.now)
 
 
+def test_later_report_keeps_the_last_operator(owner, device, source, command):
+    source.store_report(cmd_id=command.cmd_id, outputs=1)
+
+    source.store_report(source.now + timedelta(seconds=1), inputs=1, outputs=1)
+
+    assert (device.last_operator_id, device.last_operated_at) == (owner.id, source.now)
+
+
+def test_newest_confirmation_of_a_batch_sets_the_last_operator(device, source, command, now):
+    operator = factories.create_member(device, "operator")
+    operator_command = submit_command(operator, device, now, output_index=2)
+
+    source.store_upload(
+        source.build_report(cmd_id=command.cmd_id, outputs=0b01),
+        source.build_report(cmd_id=operator_command.cmd_id, outputs=0b11),
+    )
+
+    assert device.last_operator_id == operator.id
+
+
 def test_only_the_other_outputs_of_an_acknowledging_report_get_output_events(device, source, command):
     source.store_report(cmd_id=command.cmd_id, outputs=0b11)
 

@@ -2,23 +2,10 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
-from relaywatch.database import db
 from tests import factories
+from tests.statements import count_statements
 from tests.web_fixtures import list_config_events
-
-
-def count_queries(function):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_details):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    function()
-    event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
 
 
 def send_command(client, device):
@@ -33,13 +20,13 @@ def test_list_has_only_the_users_devices(owner_client, device):
 
 
 def test_list_query_count_is_independent_of_the_device_count(now, owner, owner_client, device):
-    expected_count = count_queries(lambda: owner_client.get("/devices"))
+    expected_count = count_statements(lambda: owner_client.get("/devices"))
     for _ in range(5):
         other = factories.create_device(owner, last_seen_at=now)
         factories.create_event(other, type="alarm", severity="alarm", channel_index=1)
         send_command(factories.create_client(factories.create_member(other, "operator")), other)
 
-    assert count_queries(lambda: owner_client.get("/devices")) == expected_count
+    assert count_statements(lambda: owner_client.get("/devices")) == expected_count
 
 
 @pytest.mark.parametrize("path_suffix", ["", "/state"])

@@ -10,8 +10,10 @@ from relaywatch.alarms.models import AlarmRule
 from relaywatch.channels.models import Channel
 from relaywatch.database import db
 from tests import factories
+from tests.alarms.helpers import save_rule
 from tests.gateway.history import list_events
 from tests.gateway.report_source import ReportSource, commit_uploads
+from tests.statements import count_statements
 
 
 @pytest.fixture
@@ -133,6 +135,16 @@ def test_pulse_within_one_batch_raises_its_alarm(device, source, now):
     source.store_upload(source.build_report(inputs=1), source.build_report(inputs=0))
 
     assert list_changes(device, "alarm") == [(1, True)]
+
+
+@pytest.mark.parametrize("device_count", [1, 5])
+def test_batch_of_changes_takes_two_queries_and_one_write(owner, now, device_count):
+    sources = [ReportSource(factories.create_device(owner, last_seen_at=now), now) for _ in range(device_count)]
+    for source in sources:
+        save_rule(source.device, owner, now, debounceSec=60)
+    uploads = [source.build_upload(source.build_report(inputs=0b11)) for source in sources]
+
+    assert count_statements(lambda: commit_uploads(uploads, now)) == 3
 
 
 @settings(max_examples=25)

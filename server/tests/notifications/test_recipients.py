@@ -1,4 +1,5 @@
 from relaywatch.alarms.evaluation import evaluate_readings
+from relaywatch.alarms.service import apply_transitions
 from relaywatch.database import db
 from tests import factories
 from tests.alarms.helpers import list_events, register_phone, register_token
@@ -19,7 +20,7 @@ def test_alarm_is_pushed_to_every_token_of_every_member(source, device, owner, p
 
 
 def test_alarm_and_its_deliveries_roll_back_together(source, device, now):
-    evaluate_readings({device.serial: [source.build_reading(1, True)]}, now)
+    apply_transitions(evaluate_readings({device.serial: [source.build_reading(1, True)]}), now)
     assert len(list_deliveries()) == 1
 
     db.session.rollback()
