@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDevices, createDeviceState } from '@/testing/factories';
+import { createDevices, createDeviceState, SERIAL } from '@/testing/factories';
 import { FakeServer } from '@/testing/fake-server';
-import { advanceTime } from '@/testing/flush';
+import { advanceTime, runAndFlush } from '@/testing/flush';
+import { openTab, pressButton } from '@/testing/interactions';
+import { cancelSwipeBack, finishPush, startSwipeBack } from '@/testing/native-stack';
 import { renderApp } from '@/testing/render-app';
 import { renderDashboard, setWindowWidth } from '@/testing/render-dashboard';
 import { recordRenders } from '@/testing/render-profiler';
@@ -23,6 +25,10 @@ jest.mock('@/components/ui/dashboard/channel-row', () => {
 describe('a list of 200 devices', () => {
   const renderDevices = () =>
     renderApp({ server: new FakeServer({ devices: createDevices(200) }) });
+
+  function reportSecondDevice(server: FakeServer) {
+    return server.emit('state', createDeviceState({ serial: server.devices[1].serial, inputs: 1 }));
+  }
 
   it('mounts only the cards near the viewport', async () => {
     await renderDevices();
@@ -61,6 +67,52 @@ describe('a list of 200 devices', () => {
 
     expect(renderedIds).toEqual([]);
   });
+
+  it('renders no card below a dashboard', async () => {
+    const { server } = await renderDevices();
+    await pressButton(/^Site 0,/);
+    await finishPush();
+
+    expect(await recordRenders(() => reportSecondDevice(server))).toEqual([]);
+  });
+
+  it('renders no card while another tab is open', async () => {
+    const { server } = await renderDevices();
+    await openTab('Settings');
+
+    expect(await recordRenders(() => reportSecondDevice(server))).toEqual([]);
+  });
+
+  it('renders no card after a cancelled swipe back', async () => {
+    const { server } = await renderDevices();
+    await pressButton(/^Site 0,/);
+    await startSwipeBack();
+    await cancelSwipeBack();
+
+    expect(await recordRenders(() => reportSecondDevice(server))).toEqual([]);
+  });
+
+  it('renders no card during a swipe back to another tab', async () => {
+    const { server } = await renderDevices();
+    await openTab('Settings');
+    await pressButton(/Mina Park/);
+    await startSwipeBack();
+
+    expect(await recordRenders(() => reportSecondDevice(server))).toEqual([]);
+  });
+
+  it('renders only the changed card, once, for a visit to another tab', async () => {
+    const { server } = await renderDevices();
+
+    const renderedIds = await recordRenders(async () => {
+      await openTab('Settings');
+      await reportSecondDevice(server);
+      await reportSecondDevice(server);
+      await openTab('Devices');
+    });
+
+    expect(renderedIds).toEqual([server.devices[1].serial]);
+  });
 });
 
 it('renders one of 32 dashboard rows for one input change', async () => {
@@ -72,4 +124,15 @@ it('renders one of 32 dashboard rows for one input change', async () => {
   );
 
   expect(renderedIds.filter((id) => id.startsWith('row'))).toEqual(['row Door']);
+});
+
+it('renders no dashboard row below History', async () => {
+  const { server, navigation } = await renderDashboard();
+  await runAndFlush(() => navigation.navigate('History', { serial: SERIAL }));
+
+  const renderedIds = await recordRenders(() =>
+    server.emit('state', createDeviceState({ inputs: 0b100 })),
+  );
+
+  expect(renderedIds).toEqual([]);
 });

@@ -14,6 +14,7 @@ import { translate } from '@/lang';
 import { selectActiveAlarmCount } from '@/store/devices/selectors';
 
 import type { TabParamList } from './routes';
+import { renderScreenLayout, ScreenStoreProvider } from './screen-store-provider';
 import { AlarmsScreen } from './tabs/alarms-screen';
 import { DevicesScreen } from './tabs/devices-screen';
 import { SettingsScreen } from './tabs/settings-screen';
@@ -53,44 +54,48 @@ export function TabNavigator(): ReactElement {
   const activeAlarmCount = useAppSelector(selectActiveAlarmCount);
   return (
     <>
-      <Tab.Navigator
-        screenOptions={{
-          headerShown: false,
-          tabBarInactiveTintColor: colors.textSecondary,
-          tabBarStyle: [styles.bar, { height: size.row + insets.bottom }],
-          tabBarLabelStyle: styles.label,
-          tabBarBadgeStyle: styles.badge,
-        }}
-      >
-        <Tab.Screen
-          name="Devices"
-          component={DevicesScreen}
-          options={getTabOptions({
-            title: translate('devices.title'),
-            icon: 'view-grid-outline',
-            focusedIcon: 'view-grid',
-          })}
-        />
-        <Tab.Screen
-          name="Alarms"
-          component={AlarmsScreen}
-          options={getTabOptions({
-            title: translate('alarms.title'),
-            icon: 'bell-outline',
-            focusedIcon: 'bell',
-            badgeCount: activeAlarmCount,
-          })}
-        />
-        <Tab.Screen
-          name="Settings"
-          component={SettingsScreen}
-          options={getTabOptions({
-            title: translate('settings.title'),
-            icon: 'cog-outline',
-            focusedIcon: 'cog',
-          })}
-        />
-      </Tab.Navigator>
+      {/* Here and not in the stack's screenLayout, so that the badge count never pauses. */}
+      <ScreenStoreProvider>
+        <Tab.Navigator
+          screenLayout={renderScreenLayout}
+          screenOptions={{
+            headerShown: false,
+            tabBarInactiveTintColor: colors.textSecondary,
+            tabBarStyle: [styles.bar, { height: size.row + insets.bottom }],
+            tabBarLabelStyle: styles.label,
+            tabBarBadgeStyle: styles.badge,
+          }}
+        >
+          <Tab.Screen
+            name="Devices"
+            component={DevicesScreen}
+            options={getTabOptions({
+              title: translate('devices.title'),
+              icon: 'view-grid-outline',
+              focusedIcon: 'view-grid',
+            })}
+          />
+          <Tab.Screen
+            name="Alarms"
+            component={AlarmsScreen}
+            options={getTabOptions({
+              title: translate('alarms.title'),
+              icon: 'bell-outline',
+              focusedIcon: 'bell',
+              badgeCount: activeAlarmCount,
+            })}
+          />
+          <Tab.Screen
+            name="Settings"
+            component={SettingsScreen}
+            options={getTabOptions({
+              title: translate('settings.title'),
+              icon: 'cog-outline',
+              focusedIcon: 'cog',
+            })}
+          />
+        </Tab.Navigator>
+      </ScreenStoreProvider>
       <PermissionSheet />
     </>
   );

@@ -17,3 +17,9 @@ export function enterText(label: string, text: string): Promise<void> {
 export function setSwitch(name: string, value: boolean): Promise<void> {
   return runAndFlush(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
 }
+
+export function openTab(title: 'Devices' | 'Alarms' | 'Settings'): Promise<void> {
+  return runAndFlush(() =>
+    fireEvent.press(screen.getByLabelText(new RegExp(`^${title}(, \\d+)?$`))),
+  );
+}

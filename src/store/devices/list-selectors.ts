@@ -42,6 +42,12 @@ export function selectDeviceCount(state: RootState): number {
   return selectDetailsByName(state).length;
 }
 
+/** Changes when a device is added or removed. */
+export const selectSerialsKey = createSelector(
+  [(state: RootState) => state.devices.details],
+  (details) => Object.keys(details).join(),
+);
+
 export function selectOnlineDeviceCount(state: RootState): number {
   return selectDetailsByName(state).filter(({ serial }) => selectDeviceState(state, serial)?.online)
     .length;
