@@ -68,6 +68,11 @@ module.exports = defineConfig([
           name: 'date-fns',
           message: 'Import date-fns/<function>: Metro would bundle all of them.',
         },
+        {
+          name: 'react-native-paper',
+          importNames: ['MD2DarkTheme', 'MD2LightTheme', 'MD3DarkTheme', 'MD3LightTheme'],
+          message: "Paper's Babel plugin does not map it, so Metro would bundle every component.",
+        },
       ],
       'import/no-restricted-paths': [
         'error',

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { TextStyle } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -89,11 +89,15 @@ export interface ToneColors {
   container: string;
 }
 
+interface PaperOverrides {
+  colors: Partial<MD3Theme['colors']>;
+}
+
 export interface Theme {
   isDark: boolean;
   colors: Colors;
   tones: Record<Tone, ToneColors>;
-  paper: MD3Theme;
+  paperOverrides: PaperOverrides;
   navigation: NavigationTheme;
 }
 
@@ -107,11 +111,9 @@ function createTones(colors: Colors): Record<Tone, ToneColors> {
   };
 }
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+function createPaperOverrides(colors: Colors): PaperOverrides {
   return {
-    ...baseTheme,
     colors: {
-      ...baseTheme.colors,
       // Most tokens have their Material 3 name; the others are mapped below.
       ...colors,
       onBackground: colors.text,
@@ -150,7 +152,7 @@ function createTheme({ colors, isDark }: Pick<Theme, 'colors' | 'isDark'>): Them
     isDark,
     colors,
     tones: createTones(colors),
-    paper: createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
+    paperOverrides: createPaperOverrides(colors),
     navigation: createNavigationTheme(isDark ? DarkTheme : DefaultTheme, colors),
   };
 }
