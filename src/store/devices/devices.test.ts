@@ -1,7 +1,15 @@
-import { createCommand, createDevice, createDeviceState, SERIAL } from '@/testing/factories';
+import {
+  createCommand,
+  createDevice,
+  createDevices,
+  createDeviceState,
+  SERIAL,
+} from '@/testing/factories';
+import { FakeServer } from '@/testing/fake-server';
 import { advanceTime, runAndFlush } from '@/testing/flush';
 import { startTestStore } from '@/testing/store';
 
+import { selectListedSerials } from './list-selectors';
 import { selectDevice } from './selectors';
 import { refreshDevices } from './thunks';
 
@@ -115,3 +123,24 @@ it.each(['acked', 'timeout'] as const)(
     expect(selectDevice(store.getState(), SERIAL)?.lastOperator?.userName).toBe('Night shift');
   },
 );
+
+describe('the order of the list', () => {
+  it('is not computed again for an input change', async () => {
+    const { store, server } = await startTestStore();
+    const serials = selectListedSerials(store.getState(), '');
+
+    await server.emit('state', createDeviceState({ inputs: 1 }));
+
+    expect(selectListedSerials(store.getState(), '')).toBe(serials);
+  });
+
+  it('changes when a device goes offline', async () => {
+    const server = new FakeServer({ devices: createDevices(2) });
+    const [firstSerial, secondSerial] = server.devices.map(({ serial }) => serial);
+    const { store } = await startTestStore({ server });
+
+    await server.emit('presence', createDeviceState({ serial: secondSerial, online: false }));
+
+    expect(selectListedSerials(store.getState(), '')).toEqual([secondSerial, firstSerial]);
+  });
+});

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { normalizeCode } from '@/validation/code';
 
 import type { RootState } from '../types';
-import { selectDetailsByName, selectDeviceState } from './selectors';
+import { selectDetailsByName } from './selectors';
 import type { DeviceDetails } from './slice';
 
 /** Ignores letter case, accents, spaces and dashes. */
@@ -22,21 +22,27 @@ const selectMatchingDetails = createSelector(
     ),
 );
 
+function selectPresence(state: RootState): Record<string, boolean> {
+  return state.devices.presence;
+}
+
 /** Lower is more urgent. */
-function getAttentionRank(state: RootState, details: DeviceDetails): number {
+function getAttentionRank(details: DeviceDetails, presence: Record<string, boolean>): number {
   if (details.activeAlarmCount > 0) {
     return details.unacknowledgedAlarmCount > 0 ? 0 : 1;
   }
-  return selectDeviceState(state, details.serial)?.online ? 3 : 2;
+  return presence[details.serial] ? 3 : 2;
 }
 
 /** Devices that need attention come first. The sort is stable, so names order each rank. */
-export function selectListedSerials(state: RootState, query: string): string[] {
-  return selectMatchingDetails(state, query)
-    .map((details) => ({ serial: details.serial, rank: getAttentionRank(state, details) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ serial }) => serial);
-}
+export const selectListedSerials = createSelector(
+  [selectMatchingDetails, selectPresence],
+  (matchingDetails, presence) =>
+    matchingDetails
+      .map((details) => ({ serial: details.serial, rank: getAttentionRank(details, presence) }))
+      .sort((first, second) => first.rank - second.rank)
+      .map(({ serial }) => serial),
+);
 
 export function selectDeviceCount(state: RootState): number {
   return selectDetailsByName(state).length;
@@ -48,7 +54,7 @@ export const selectSerialsKey = createSelector(
   (details) => Object.keys(details).join(),
 );
 
-export function selectOnlineDeviceCount(state: RootState): number {
-  return selectDetailsByName(state).filter(({ serial }) => selectDeviceState(state, serial)?.online)
-    .length;
-}
+export const selectOnlineDeviceCount = createSelector(
+  [selectDetailsByName, selectPresence],
+  (detailsByName, presence) => detailsByName.filter(({ serial }) => presence[serial]).length,
+);

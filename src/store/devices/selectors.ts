@@ -22,7 +22,7 @@ export function selectDeviceDetails(state: RootState, serial: string): DeviceDet
   return state.devices.details[serial];
 }
 
-export function selectDeviceState(state: RootState, serial: string): DeviceState | undefined {
+function selectDeviceState(state: RootState, serial: string): DeviceState | undefined {
   return state.devices.states[serial];
 }
 

@@ -13,6 +13,8 @@ interface DevicesState {
   details: Record<string, DeviceDetails>;
   /** Kept apart from `details`, so that a report re-renders only what shows it. */
   states: Record<string, DeviceState>;
+  /** The `online` of each state. Most reports keep its reference, so the list is not sorted again. */
+  presence: Record<string, boolean>;
   /** The highest stateVersion since `ready`. A restored backup can lower it between connections. */
   stateVersions: Record<string, number>;
   /** Monotonic time of the request that supplied `details`, or of the device's removal. */
@@ -23,6 +25,7 @@ interface DevicesState {
 const initialState: DevicesState = {
   details: {},
   states: {},
+  presence: {},
   stateVersions: {},
   updatedAtMs: {},
   isLoaded: false,
@@ -42,6 +45,7 @@ function storeState(state: DevicesState, deviceState: DeviceState): void {
   // Without a new report, a device can only go from online to offline.
   if (stateVersion > knownVersion || (stateVersion === knownVersion && !deviceState.online)) {
     state.stateVersions[serial] = stateVersion;
+    state.presence[serial] = deviceState.online;
     assignShared(state.states, serial, deviceState);
   }
 }
@@ -93,6 +97,7 @@ export const devicesSlice = createSlice({
       .addCase(deviceRemoved, (state, { payload: serial, meta }) => {
         delete state.details[serial];
         delete state.states[serial];
+        delete state.presence[serial];
         delete state.stateVersions[serial];
         state.updatedAtMs[serial] = meta.removedAtMs;
       })
