@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 
 import type { IconName } from './icon';
 import { RadioRow } from './radio-row';
 import { Sheet, SheetRows } from './sheet';
+
+/** More than the tallest sheet shows, so that its height does not change when the rest renders. */
+const INITIAL_ROW_COUNT = 25;
 
 interface Option<Value> {
   value: Value;
@@ -23,6 +26,12 @@ interface OptionSheetProps<Value> {
   onSelect: (value: Value) => void;
 }
 
+/** Renders the rows after `INITIAL_ROW_COUNT` in the background, so that they do not delay the sheet. */
+function DeferredRows({ children }: { children: ReactElement[] }): ReactElement {
+  const rowCount = useDeferredValue(children.length, INITIAL_ROW_COUNT);
+  return <SheetRows>{children.slice(0, rowCount)}</SheetRows>;
+}
+
 export function OptionSheet<Value extends string | number | null>({
   options,
   value: selectedValue,
@@ -36,7 +45,7 @@ export function OptionSheet<Value extends string | number | null>({
 
   return (
     <Sheet {...sheetProps}>
-      <SheetRows>
+      <DeferredRows>
         {options.map(({ value, label, description, ...rowProps }) => (
           <RadioRow
             key={String(value)}
@@ -47,7 +56,7 @@ export function OptionSheet<Value extends string | number | null>({
             onPress={() => selectOption(value)}
           />
         ))}
-      </SheetRows>
+      </DeferredRows>
     </Sheet>
   );
 }
