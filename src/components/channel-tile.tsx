@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getChannelColors } from '@/constants/channel-colors';
-import { FIXED_BOX_MAX_FONT_SCALE, radius, size } from '@/constants/theme';
-import { createStyles, useTheme } from '@/hooks/use-theme';
+import { FIXED_BOX_MAX_FONT_SCALE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
+import { Tile } from './tile';
 
 interface ChannelTileProps {
   index: number;
@@ -21,13 +21,12 @@ export function ChannelTile({
   isActive,
   isAlarm = false,
 }: ChannelTileProps): ReactElement {
-  const styles = useStyles();
   const theme = useTheme();
   const isFilled = isActive || isAlarm;
   const { foreground } = isAlarm ? theme.tones.error : getChannelColors(color, theme);
 
   return (
-    <View style={[styles.tile, isFilled && { backgroundColor: foreground }]}>
+    <Tile backgroundColor={isFilled ? foreground : theme.colors.surfaceVariant}>
       <Text
         variant="label"
         color={isFilled ? 'onPrimary' : 'textSecondary'}
@@ -35,17 +34,6 @@ export function ChannelTile({
       >
         {index}
       </Text>
-    </View>
+    </Tile>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  tile: {
-    width: size.tile,
-    height: size.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { radius, size, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
+import { Tile } from './tile';
 
 interface IconTileProps {
   icon: IconName;
@@ -15,19 +15,8 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'neutral', isLarge = false }: IconTileProps): ReactElement {
   const { foreground, container } = useTheme().tones[tone];
   return (
-    <View style={[styles.tile, isLarge && styles.large, { backgroundColor: container }]}>
+    <Tile backgroundColor={container} isLarge={isLarge}>
       <Icon name={icon} size={isLarge ? 28 : 20} color={foreground} />
-    </View>
+    </Tile>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    width: size.tile,
-    height: size.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-  },
-  large: { width: size.control, height: size.control, borderRadius: radius.button },
-});

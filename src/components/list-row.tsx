@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { size, spacing, type Tone } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { rowStyles } from './row-styles';
 import { Text } from './text';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -51,9 +52,9 @@ export function ListRow({
 
   // A disabled row is grey and not translucent, because its text often gives the reason.
   const content = (
-    <View style={styles.row}>
+    <View style={[rowStyles.row, styles.padding]}>
       {icon ? <IconTile icon={icon} tone={disabled ? 'neutral' : enabledTone} /> : leading}
-      <View style={styles.body}>
+      <View style={rowStyles.body}>
         <View style={[styles.texts, accessory ? styles.textsWithAccessory : null]}>
           <Text color={disabled ? 'textSecondary' : enabledColor}>{title}</Text>
           {subtitle ? (
@@ -95,23 +96,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: size.row,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  // A value that does not fit beside the title wraps below it.
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
+  padding: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   texts: { flexGrow: 1, maxWidth: '100%' },
   textsWithAccessory: { flexBasis: '50%' },
   value: { maxWidth: '100%' },

@@ -5,12 +5,13 @@ import type { Channel, InputAlarm } from '@/api';
 import { ChannelTile } from '@/components/channel-tile';
 import { Chip } from '@/components/chip';
 import { Icon, type IconName } from '@/components/icon';
+import { rowStyles } from '@/components/row-styles';
 import { Spinner } from '@/components/spinner';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { getChannelColors } from '@/constants/channel-colors';
 import { getStateText } from '@/constants/channels';
-import { size, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useChannelState } from '@/hooks/use-channel-state';
 import { useTheme } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
@@ -75,7 +76,7 @@ export function ChannelRow({
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => onPress(channel)}
-        style={styles.pressable}
+        style={[rowStyles.row, styles.pressable]}
       >
         <ChannelTile
           index={channel.index}
@@ -83,7 +84,7 @@ export function ChannelRow({
           isActive={isActive}
           isAlarm={isInAlarm}
         />
-        <View style={styles.body}>
+        <View style={rowStyles.body}>
           <View style={styles.texts}>
             <Text color={isLive ? 'text' : 'textSecondary'}>{channel.label}</Text>
             {visibleNote && <NoteText note={visibleNote} isAlarm={isLive && alarm !== undefined} />}
@@ -111,23 +112,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  pressable: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: size.row,
-    paddingVertical: spacing.sm,
-  },
+  pressable: { flex: 1, paddingVertical: spacing.sm },
   // A chip that would leave the label less than its flexBasis wraps below it.
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
   texts: { flexGrow: 1, flexBasis: '50%' },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   noteText: { flexShrink: 1 },

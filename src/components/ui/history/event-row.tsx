@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Event } from '@/api';
 import { IconTile } from '@/components/icon-tile';
+import { rowStyles } from '@/components/row-styles';
 import { Text } from '@/components/text';
-import { size, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/use-session';
 import { formatTimeWithSeconds } from '@/lang/time';
 
@@ -14,7 +15,7 @@ import { describeEvent } from './describe-event';
 export function EventRow({ event, isLive }: { event: Event; isLive: boolean }): ReactElement {
   const { icon, tone, title, details } = describeEvent(event, useCurrentUser()?.id);
   return (
-    <View testID="event-row" accessible style={styles.row}>
+    <View testID="event-row" accessible style={[rowStyles.row, styles.padding]}>
       <IconTile icon={icon} tone={isLive ? tone : 'neutral'} />
       <View style={styles.flexible}>
         <Text color={isLive ? 'text' : 'textSecondary'}>{title}</Text>
@@ -32,14 +33,7 @@ export function EventRow({ event, isLive }: { event: Event; isLive: boolean }): 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: size.row,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  padding: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   flexible: { flex: 1 },
   detailLine: { flexDirection: 'row', gap: spacing.sm },
 });
