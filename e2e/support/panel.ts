@@ -56,9 +56,14 @@ export class SimulatedModule {
     }>('GET', `/modules/${this.serial}`);
   }
 
+  /** Resolves when the module has changed its input. */
+  async requestInputChange(index: number, value: boolean) {
+    await panel.request('PUT', `/modules/${this.serial}/channel`, { kind: 'in', index, value });
+  }
+
   /** Resolves when the gateway has stored the change. */
   async setInput(index: number, value: boolean) {
-    await panel.request('PUT', `/modules/${this.serial}/channel`, { kind: 'in', index, value });
+    await this.requestInputChange(index, value);
     await expect.poll(() => this.getState(), { intervals: [20] }).toMatchObject({ isSynced: true });
   }
 
