@@ -2,6 +2,7 @@
 
 import socket
 import ssl
+import sys
 from collections.abc import Callable, Iterator
 from contextlib import suppress
 
@@ -14,6 +15,14 @@ from relaywatch.protocol import MAX_FRAME_BYTES, DeviceFrame, FrameError, Server
 RECEIVE_BYTES = 16 * 1024
 SEND_BUFFER_BYTES = 64 * 1024
 READ_EVENT = 1
+# The first byte of Linux's TCP_INFO is the state of the connection.
+TCP_ESTABLISHED = b"\x01"
+
+
+def reject_abandoned_socket(tcp_socket: socket.socket) -> None:
+    """In a mass reconnect, devices time out in the listen backlog. Their handshakes would delay those still waiting."""
+    if sys.platform == "linux" and tcp_socket.getsockopt(socket.IPPROTO_TCP, socket.TCP_INFO, 1) != TCP_ESTABLISHED:
+        raise ConnectionAbortedError("closed by the device before the TLS handshake")
 
 
 class FrameSocket:
@@ -26,6 +35,7 @@ class FrameSocket:
         if tls_context is None:
             self._socket = socket.socket(fileno=tcp_socket.detach())
         else:
+            reject_abandoned_socket(tcp_socket)
             # The handshake happens within `wait_for_frame`, and so within the limits that precede `hello`.
             self._socket = tls_context.wrap_socket(tcp_socket, server_side=True, do_handshake_on_connect=False)
         self._socket.setblocking(False)

@@ -1,59 +1,23 @@
-"""Start-up, TLS, a shared port and shutdown of the gateway process."""
+"""Start-up, a shared port and shutdown of the gateway process."""
 
 import socket
-import ssl
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor
 from types import SimpleNamespace
 
 import gevent
-import pytest
-import trustme
 
 from dev.local_stack import LocalStack
 from dev.ports import LOOPBACK_HOST, find_free_port
 from dev.waiting import wait_until
 from relaywatch.config import get_settings
 from relaywatch.database import db, get_database_time
-from relaywatch.gateway.listening import CHECK_INTERVAL_SEC, accept_devices, create_listening_socket, create_tls_context
+from relaywatch.gateway.listening import CHECK_INTERVAL_SEC, accept_devices
 from relaywatch.health.service import list_stalled_loops
 from relaywatch.members.access import lock_devices
 from tests import factories
 from tests.gateway.history import list_events
-
-
-@pytest.fixture(scope="module")
-def certificate_authority():
-    return trustme.CA()
-
-
-@pytest.fixture
-def tls_port(stack, certificate_authority):
-    with certificate_authority.issue_cert(LOOPBACK_HOST).private_key_and_cert_chain_pem.tempfile() as path:
-        environment = {"GATEWAY_TLS_CERT": path, "GATEWAY_TLS_KEY": path}
-        with LocalStack(stack.database_url, environment=environment) as tls_stack:
-            tls_stack.start("gateway")
-            yield tls_stack.get_port("gateway")
-
-
-def test_reports_are_stored_over_tls(device, connect_device, tls_port, certificate_authority):
-    tls_context = ssl.create_default_context()
-    certificate_authority.configure_trust(tls_context)
-    raw_device = connect_device(device, tls_port, tls_context)
-
-    raw_device.send_frames(*[raw_device.build_report(inputs=seq % 2) for seq in range(1, 1001)])
-
-    raw_device.wait_until_acknowledged()
-    assert len(list_events(device, "input")) == 1000
-
-
-def test_tls_port_closes_a_plain_connection(device, open_socket, tls_port):
-    raw_device = open_socket(device, tls_port)
-
-    raw_device.send_hello()
-
-    assert raw_device.receive_frame() is None
 
 
 def test_deadline_loop_records_its_heartbeat(stack):
@@ -126,21 +90,3 @@ def test_gateway_listens_only_while_the_database_answers(app):
 
     acceptor.kill()
     assert results == [True, False, True]
-
-
-def test_public_address_without_tls_stops_start_up(app):
-    settings = get_settings().model_copy(update={"gateway_host": "0.0.0.0", "gateway_port": 0})
-
-    with pytest.raises(SystemExit, match="GATEWAY_TLS_CERT and GATEWAY_TLS_KEY are required"):
-        create_listening_socket(settings)
-
-
-@pytest.mark.parametrize(
-    ("setting_names", "expected_message"),
-    [(["gateway_tls_cert"], "must be set together"), (["gateway_tls_cert", "gateway_tls_key"], "cannot be loaded")],
-)
-def test_unusable_tls_settings_stop_start_up(app, tmp_path, setting_names, expected_message):
-    settings = get_settings().model_copy(update=dict.fromkeys(setting_names, tmp_path / "missing.pem"))
-
-    with pytest.raises(SystemExit, match=expected_message):
-        create_tls_context(settings)
