@@ -8,6 +8,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field, TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
 
 CHANNEL_COUNT = 16
 SERIAL_PATTERN = r"^[A-Z0-9]{12}$"
@@ -184,7 +185,7 @@ def parse_server_frame(line: bytes) -> ServerFrame:
 
 def encode_frame(frame: DeviceFrame | ServerFrame) -> bytes:
     """Return `frame` as one line of JSON, newline included."""
-    return frame.model_dump_json(by_alias=True).encode() + b"\n"
+    return to_json(frame, by_alias=True) + b"\n"
 
 
 def _parse_frame(adapter: TypeAdapter[_FrameT], line: bytes) -> _FrameT:

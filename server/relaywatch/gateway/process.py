@@ -31,6 +31,8 @@ from relaywatch.realtime.publisher import GATEWAY_CHANNEL
 logger = logging.getLogger(__name__)
 
 DRAIN_TIMEOUT_SEC = 10
+# One writer prepares or acknowledges its batch while PostgreSQL stores the other's.
+WRITER_COUNT = 2
 
 
 def run_gateway() -> None:
@@ -60,14 +62,14 @@ def serve_devices(
     connections: ConnectionsBySerial = {}
     dispatcher = Dispatcher(app, connections, clock)
     authenticator = Authenticator(app, connections, clock, dispatcher)
-    writer = Writer(app, clock)
-    handler = SocketHandler(connections, authenticator, writer, tls_context)
+    writers = [Writer(app, clock) for _ in range(WRITER_COUNT)]
+    handler = SocketHandler(connections, authenticator, writers, tls_context)
     acceptor_greenlet = gevent.spawn(accept_devices, settings, handler, clock)
-    writer_greenlet = gevent.spawn(writer.run)
+    writer_greenlets = [gevent.spawn(writer.run) for writer in writers]
     stop_conditions: list[Any] = [
         stop_requested,
         acceptor_greenlet,
-        writer_greenlet,
+        *writer_greenlets,
         gevent.spawn(authenticator.run),
         gevent.spawn(run_listener, app, dispatcher),
         gevent.spawn(run_deadline_loop, app, clock),
@@ -79,8 +81,9 @@ def serve_devices(
         raise SystemExit("A greenlet of the gateway has ended; exiting so that the process is restarted")
     logger.info("Stopping: storing the queued reports")
     acceptor_greenlet.kill()
-    writer.start_draining()
-    writer_greenlet.join(DRAIN_TIMEOUT_SEC)
+    for writer in writers:
+        writer.start_draining()
+    gevent.joinall(writer_greenlets, DRAIN_TIMEOUT_SEC)
 
 
 def try_synchronize_clock(app: Flask, clock: DatabaseClock) -> bool:

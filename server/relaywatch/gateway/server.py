@@ -5,6 +5,7 @@ import socket
 import ssl
 import time
 from collections import OrderedDict
+from collections.abc import Sequence
 from contextlib import ExitStack
 
 import gevent
@@ -52,12 +53,12 @@ class SocketHandler:
         self,
         connections: ConnectionsBySerial,
         authenticator: Authenticator,
-        writer: Writer,
+        writers: Sequence[Writer],
         tls_context: ssl.SSLContext | None,
     ) -> None:
         self._connections = connections
         self._authenticator = authenticator
-        self._writer = writer
+        self._writers = writers
         self._tls_context = tls_context
         self._sockets_before_hello = SocketLimit(MAX_SOCKETS_BEFORE_HELLO)
 
@@ -67,7 +68,9 @@ class SocketHandler:
             with ExitStack() as cleanup:
                 frame_socket = FrameSocket(tcp_socket, self._tls_context)
                 cleanup.callback(frame_socket.close)
-                Reader(self._open_connection(frame_socket), self._connections, self._writer).start_reading()
+                connection = self._open_connection(frame_socket)
+                writer = self._writers[hash(connection.serial) % len(self._writers)]
+                Reader(connection, self._connections, writer).start_reading()
                 cleanup.pop_all()
         except (OSError, FrameError) as error:
             logger.info("address=%s closed before hello: %s", address[0], error)

@@ -18,7 +18,7 @@ from relaywatch.protocol import ConfigAckFrame, ReportAckFrame, ReportFrame
 
 logger = logging.getLogger(__name__)
 
-MAX_QUEUED_REPORTS = 5000
+MAX_QUEUED_REPORTS = 2500
 DATABASE_RETRY_DELAY_SEC = 0.5
 LOCK_RETRY_DELAY_SEC = 0.005
 
