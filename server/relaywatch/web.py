@@ -13,7 +13,7 @@ from flask_socketio import SocketIO
 
 from relaywatch.app import create_app
 from relaywatch.config import load_settings
-from relaywatch.database import db, limit_idle_transactions
+from relaywatch.database import db, limit_idle_transactions, prefer_index_scans
 from relaywatch.garbage_collection import tune_garbage_collector
 from relaywatch.logs import configure_logging
 from relaywatch.open_files import raise_open_file_limit
@@ -44,6 +44,7 @@ def create_web_app(allowed_origins: Sequence[str] = ()) -> Flask:
     settings = load_settings()
     app = create_app(settings)
     limit_idle_transactions(app)
+    prefer_index_scans(app)
     if settings.public_url:
         public_url = urlsplit(settings.public_url)
         allowed_origins = [*allowed_origins, f"{public_url.scheme}://{public_url.netloc}"]

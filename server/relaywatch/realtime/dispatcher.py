@@ -20,7 +20,7 @@ MAX_QUEUED_EVENTS = 20_000
 # Encoding one batch delays other greenlets by a few milliseconds.
 MAX_EVENTS_PER_QUERY = 100
 # Lets events share a query, and lets states and command results, which people wait for, go out first.
-EVENT_BATCH_DELAY_SEC = 0.015
+EVENT_BATCH_DELAY_SEC = 0.05
 
 EVENT_ROWS = select(Event.__table__).where(Event.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False)))))
 
