@@ -16,7 +16,7 @@ from relaywatch.database import db
 from relaywatch.devices.models import Device, is_online
 from relaywatch.errors import ConflictError, NotFoundError
 from relaywatch.events.channel_events import ChannelEvent, log_channel_events
-from relaywatch.members.access import get_effective_role, lock_devices, reject_viewer, require_member
+from relaywatch.members.access import get_effective_role, lock_membership, reject_viewer, require_member
 from relaywatch.realtime.publisher import publish_to_gateways, publish_to_members
 
 # 2 s less than COMMAND_TIMEOUT, so a command can no longer run once it has been reported as unanswered.
@@ -30,8 +30,7 @@ INSERT_COMMAND = (
 
 def create_command(user: User, serial: str, request: CommandRequestSchema, now: datetime) -> CommandSchema:
     """Store the command and pass it to the gateways. Repeating a request returns the stored command."""
-    lock_devices(serial)
-    membership = require_member(user, serial)
+    membership = lock_membership(user, serial)
     reject_viewer(get_effective_role(membership.role, membership.device.mode))
     try:
         reject_unavailable_output(membership.device, request.output_index, now)

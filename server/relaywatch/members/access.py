@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ARRAY, Select, Text, any_, bindparam, select
+from sqlalchemy.orm import contains_eager
 
 from relaywatch.auth.models import User
 from relaywatch.database import db
@@ -21,10 +21,13 @@ LOCK_DEVICES = (
 )
 MEMBERSHIP_WITH_DEVICE = (
     select(Membership)
+    .join(Membership.device)
     .where(Membership.device_id == bindparam("serial"), Membership.user_id == bindparam("user_id"))
-    .options(joinedload(Membership.device, innerjoin=True))
+    .options(contains_eager(Membership.device))
     .execution_options(populate_existing=True)
 )
+# The rows are locked in the order of `of`. After a wait, PostgreSQL reads again only the rows that it locks.
+LOCK_MEMBERSHIP_WITH_DEVICE = MEMBERSHIP_WITH_DEVICE.with_for_update(of=[Device, Membership], key_share=True)
 
 
 class DeviceNotFoundError(NotFoundError):
@@ -51,23 +54,34 @@ def lock_devices(*serials: str) -> None:
 
 def require_member(user: User, serial: str) -> Membership:
     """Return the membership with its device. A non-member cannot tell whether the serial exists."""
-    membership = db.session.scalar(MEMBERSHIP_WITH_DEVICE, {"serial": serial, "user_id": user.id})
+    return fetch_membership(MEMBERSHIP_WITH_DEVICE, user, serial)
+
+
+def lock_membership(user: User, serial: str) -> Membership:
+    """Do the work of `lock_devices` and `require_member` in one round trip."""
+    return fetch_membership(LOCK_MEMBERSHIP_WITH_DEVICE, user, serial)
+
+
+def fetch_membership(statement: Select[Membership], user: User, serial: str) -> Membership:
+    membership = db.session.scalar(statement, {"serial": serial, "user_id": user.id})
     if membership is None:
         raise DeviceNotFoundError
     return membership
 
 
 def require_owner(user: User, serial: str) -> Device:
-    membership = require_member(user, serial)
+    return get_owned_device(require_member(user, serial))
+
+
+def lock_owned_device(user: User, serial: str) -> Device:
+    return get_owned_device(lock_membership(user, serial))
+
+
+def get_owned_device(membership: Membership) -> Device:
     reject_viewer(membership.role)
     if membership.role != "owner":
         raise ForbiddenError("ownerOnly", "Only an owner can do this")
     return membership.device
-
-
-def lock_owned_device(user: User, serial: str) -> Device:
-    lock_devices(serial)
-    return require_owner(user, serial)
 
 
 def reject_viewer(role: Role) -> None:
