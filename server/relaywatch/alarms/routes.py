@@ -7,8 +7,8 @@ from relaywatch.alarms.schemas import (
     AlarmRuleListSchema,
     AlarmRuleUpdateListSchema,
 )
-from relaywatch.auth.sessions import get_current_user
-from relaywatch.database import db, get_database_time
+from relaywatch.auth.sessions import get_current_user, get_request_time
+from relaywatch.database import db
 from relaywatch.events.schemas import EventListSchema, EventPageSchema, EventSchema
 from relaywatch.members.access import lock_owned_device, require_member
 from relaywatch.routing import create_authenticated_blueprint
@@ -28,7 +28,7 @@ def list_alarm_rules(serial: str) -> AlarmRuleListSchema:
 @blueprint.output(AlarmRuleListSchema)
 def update_alarm_rules(serial: str, json_data: AlarmRuleUpdateListSchema) -> AlarmRuleListSchema:
     device = lock_owned_device(get_current_user(), serial)
-    rules.update_rules(device, get_current_user(), json_data.root, get_database_time())
+    rules.update_rules(device, get_current_user(), json_data.root, get_request_time())
     db.session.commit()
     return AlarmRuleListSchema.model_validate(rules.list_rules(serial))
 
@@ -43,7 +43,7 @@ def list_alarms(query_data: AlarmQuerySchema) -> EventPageSchema:
 @blueprint.post("/events/<uuid:event_id>/ack")
 @blueprint.output(EventSchema)
 def acknowledge_alarm(event_id: UUID) -> EventSchema:
-    alarm = service.acknowledge_alarm(get_current_user(), event_id, get_database_time())
+    alarm = service.acknowledge_alarm(get_current_user(), event_id, get_request_time())
     db.session.commit()
     return EventSchema.model_validate(alarm)
 
@@ -52,6 +52,6 @@ def acknowledge_alarm(event_id: UUID) -> EventSchema:
 @blueprint.input(AlarmAcknowledgementSchema)
 @blueprint.output(EventListSchema)
 def acknowledge_alarms(json_data: AlarmAcknowledgementSchema) -> EventListSchema:
-    alarms = service.acknowledge_alarms(get_current_user(), json_data.event_ids, get_database_time())
+    alarms = service.acknowledge_alarms(get_current_user(), json_data.event_ids, get_request_time())
     db.session.commit()
     return EventListSchema.model_validate(alarms)

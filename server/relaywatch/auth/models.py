@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, func
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from relaywatch.database import Model
 
@@ -33,6 +33,8 @@ class UserSession(Model):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     token_hash: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # Not stored. The query that authenticates a request also reads PostgreSQL's clock, which saves a round trip.
+    loaded_at: Mapped[datetime] = query_expression()
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 

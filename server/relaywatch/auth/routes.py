@@ -10,7 +10,7 @@ from relaywatch.auth.schemas import (
     UserSchema,
     UserUpdateSchema,
 )
-from relaywatch.auth.sessions import get_current_session, get_current_user, revoke_sessions
+from relaywatch.auth.sessions import get_current_session, get_current_user, get_request_time, revoke_sessions
 from relaywatch.database import db, get_database_time
 from relaywatch.rate_limits.throttle import get_client_network
 from relaywatch.routing import NoContent, create_authenticated_blueprint
@@ -68,6 +68,6 @@ def get_deletion_preview() -> DeletionPreviewSchema:
 @account_blueprint.delete("/me")
 @account_blueprint.output({}, status_code=204)
 def delete_account() -> NoContent:
-    account.delete_account(get_current_user(), get_database_time())
+    account.delete_account(get_current_user(), get_request_time())
     db.session.commit()
     return {}

@@ -1,8 +1,11 @@
 """Bearer sessions. Flask-Login's `current_user` is the `UserSession` of the request."""
 
+from datetime import datetime
+
 from flask import Request, request
 from flask_login import LoginManager, current_user
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy.orm import with_expression
 
 from relaywatch.auth.models import User, UserSession
 from relaywatch.database import db
@@ -10,7 +13,11 @@ from relaywatch.errors import UnauthorizedError
 from relaywatch.hashing import generate_token, hash_token
 from relaywatch.realtime.publisher import publish_session_revoked
 
-SESSION_BY_TOKEN_HASH = select(UserSession).where(UserSession.token_hash == bindparam("token_hash"))
+SESSION_BY_TOKEN_HASH = (
+    select(UserSession)
+    .where(UserSession.token_hash == bindparam("token_hash"))
+    .options(with_expression(UserSession.loaded_at, func.clock_timestamp()))
+)
 
 login_manager = LoginManager()
 login_manager.session_protection = None
@@ -61,3 +68,8 @@ def get_current_session() -> UserSession:
 
 def get_current_user() -> User:
     return get_current_session().user
+
+
+def get_request_time() -> datetime:
+    """Return when the request was authenticated, on PostgreSQL's clock."""
+    return get_current_session().loaded_at

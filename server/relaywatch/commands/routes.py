@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from relaywatch.auth.sessions import get_current_user
+from relaywatch.auth.sessions import get_current_user, get_request_time
 from relaywatch.commands import service
 from relaywatch.commands.schemas import CommandRequestSchema, CommandSchema
-from relaywatch.database import db, get_database_time
+from relaywatch.database import db
 from relaywatch.routing import create_authenticated_blueprint
 
 blueprint = create_authenticated_blueprint("commands")
@@ -13,7 +13,7 @@ blueprint = create_authenticated_blueprint("commands")
 @blueprint.input(CommandRequestSchema)
 @blueprint.output(CommandSchema)
 def create_command(serial: str, json_data: CommandRequestSchema) -> CommandSchema:
-    command = service.create_command(get_current_user(), serial, json_data, get_database_time())
+    command = service.create_command(get_current_user(), serial, json_data, get_request_time())
     db.session.commit()
     return command
 

@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import FileSchema
 from flask import Response, stream_with_context
 
-from relaywatch.auth.sessions import get_current_user
-from relaywatch.database import get_database_time
+from relaywatch.auth.sessions import get_current_user, get_request_time
 from relaywatch.events import export, queries, timeline
 from relaywatch.events.schemas import (
     EventPageSchema,
@@ -49,4 +48,4 @@ def get_event(event_id: UUID) -> EventSchema:
 @blueprint.output(TimelineSchema)
 def get_timeline(serial: str, query_data: TimelineQuerySchema) -> TimelineSchema:
     device = require_member(get_current_user(), serial).device
-    return timeline.build_timeline(device, query_data, get_database_time())
+    return timeline.build_timeline(device, query_data, get_request_time())

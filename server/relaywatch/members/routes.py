@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from relaywatch.auth.sessions import get_current_user
-from relaywatch.database import db, get_database_time
+from relaywatch.auth.sessions import get_current_user, get_request_time
+from relaywatch.database import db
 from relaywatch.members import invitations, service
 from relaywatch.members.access import require_owner
 from relaywatch.members.schemas import InvitationSchema, MemberListSchema, MemberSchema, MemberUpdateSchema
@@ -21,7 +21,7 @@ def list_members(serial: str) -> MemberListSchema:
 @blueprint.input(InvitationSchema)
 @blueprint.output(MemberSchema)
 def invite_member(serial: str, json_data: InvitationSchema) -> MemberSchema:
-    membership = invitations.invite_member(get_current_user(), serial, json_data, get_database_time())
+    membership = invitations.invite_member(get_current_user(), serial, json_data, get_request_time())
     db.session.commit()
     return MemberSchema.from_membership(membership)
 
@@ -30,7 +30,7 @@ def invite_member(serial: str, json_data: InvitationSchema) -> MemberSchema:
 @blueprint.input(MemberUpdateSchema)
 @blueprint.output(MemberSchema)
 def update_member(serial: str, user_id: UUID, json_data: MemberUpdateSchema) -> MemberSchema:
-    membership = service.change_role(get_current_user(), serial, user_id, json_data.role, get_database_time())
+    membership = service.change_role(get_current_user(), serial, user_id, json_data.role, get_request_time())
     db.session.commit()
     return MemberSchema.from_membership(membership)
 
@@ -38,6 +38,6 @@ def update_member(serial: str, user_id: UUID, json_data: MemberUpdateSchema) -> 
 @blueprint.delete("/devices/<serial:serial>/members/<uuid:user_id>")
 @blueprint.output({}, status_code=204)
 def remove_member(serial: str, user_id: UUID) -> NoContent:
-    service.remove_member(get_current_user(), serial, user_id, get_database_time())
+    service.remove_member(get_current_user(), serial, user_id, get_request_time())
     db.session.commit()
     return {}

@@ -1,5 +1,5 @@
-from relaywatch.auth.sessions import get_current_user
-from relaywatch.database import db, get_database_time
+from relaywatch.auth.sessions import get_current_user, get_request_time
+from relaywatch.database import db
 from relaywatch.members.access import require_owner
 from relaywatch.net_config import service
 from relaywatch.net_config.schemas import NetConfigRequestSchema, NetConfigSchema
@@ -12,7 +12,7 @@ blueprint = create_authenticated_blueprint("net_config")
 @blueprint.input(NetConfigRequestSchema)
 @blueprint.output(NetConfigSchema)
 def request_net_config(serial: str, json_data: NetConfigRequestSchema) -> NetConfigSchema:
-    net_config = service.request_net_config(get_current_user(), serial, json_data, get_database_time())
+    net_config = service.request_net_config(get_current_user(), serial, json_data, get_request_time())
     db.session.commit()
     return NetConfigSchema.model_validate(net_config)
 

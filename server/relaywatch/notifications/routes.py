@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from relaywatch.auth.sessions import get_current_session, get_current_user
-from relaywatch.database import db, get_database_time
+from relaywatch.auth.sessions import get_current_session, get_current_user, get_request_time
+from relaywatch.database import db
 from relaywatch.notifications import service, tokens
 from relaywatch.notifications.models import Delivery
 from relaywatch.notifications.schemas import DeliverySchema, PushStatusSchema, PushTokenSchema
@@ -36,7 +36,7 @@ def unregister_push_token() -> NoContent:
 @blueprint.post("/me/test-alarms")
 @blueprint.output(DeliverySchema)
 def send_test_alarm() -> DeliverySchema:
-    delivery = service.create_test_alarm(get_current_session(), get_database_time())
+    delivery = service.create_test_alarm(get_current_session(), get_request_time())
     db.session.commit()
     return build_delivery_schema(delivery)
 

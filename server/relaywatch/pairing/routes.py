@@ -1,5 +1,5 @@
-from relaywatch.auth.sessions import get_current_user
-from relaywatch.database import db, get_database_time
+from relaywatch.auth.sessions import get_current_user, get_request_time
+from relaywatch.database import db
 from relaywatch.members.access import require_member
 from relaywatch.pairing import service
 from relaywatch.pairing.schemas import PairingSchema, PairingUpdateSchema
@@ -18,6 +18,6 @@ def get_pairing(serial: str) -> PairingSchema:
 @blueprint.input(PairingUpdateSchema)
 @blueprint.output(PairingSchema)
 def update_pairing(serial: str, json_data: PairingUpdateSchema) -> PairingSchema:
-    device = service.update_pairing(get_current_user(), serial, json_data, get_database_time())
+    device = service.update_pairing(get_current_user(), serial, json_data, get_request_time())
     db.session.commit()
     return PairingSchema.model_validate(device)

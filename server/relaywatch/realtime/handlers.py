@@ -12,7 +12,7 @@ from relaywatch.auth.models import UserSession
 from relaywatch.auth.sessions import InvalidSessionError, find_session
 from relaywatch.commands.schemas import CommandSchema, SocketCommandRequestSchema
 from relaywatch.commands.service import create_command
-from relaywatch.database import db, get_database_time
+from relaywatch.database import db
 from relaywatch.error_handlers import build_validation_error, convert_exception, serialize_error
 from relaywatch.logs import assign_request_id, set_log_context
 from relaywatch.members.access import list_member_serials
@@ -67,7 +67,7 @@ def load_access(token: str) -> Access:
     with db.session():
         user_session = authenticate_token(token)
         serials = list_member_serials(user_session.user_id)
-        return Access(user_session.id, user_session.user_id, serials, loaded_at=get_database_time())
+        return Access(user_session.id, user_session.user_id, serials, user_session.loaded_at)
 
 
 def accept_socket(token: str) -> None:
@@ -81,10 +81,10 @@ def accept_socket(token: str) -> None:
 
 
 def run_command(payload: object) -> CommandSchema:
-    user = authenticate_token(session["token"]).user
+    user_session = authenticate_token(session["token"])
     command_request = parse_command(payload)
     set_log_context(request_id=str(command_request.cmd_id), serial=command_request.serial)
-    command = create_command(user, command_request.serial, command_request, get_database_time())
+    command = create_command(user_session.user, command_request.serial, command_request, user_session.loaded_at)
     db.session.commit()
     return command
 
