@@ -11,6 +11,7 @@ from relaywatch.alarms.schemas import AlarmRuleUpdateSchema
 from relaywatch.alarms.service import clear_alarm
 from relaywatch.auth.models import User
 from relaywatch.channels.models import Channel
+from relaywatch.channels.service import list_channels
 from relaywatch.database import db
 from relaywatch.devices.config_version import publish_config_change
 from relaywatch.devices.models import Device
@@ -49,9 +50,9 @@ def update_rules(device: Device, user: User, updates: Sequence[AlarmRuleUpdateSc
     """Save the rules that differ from the stored ones. The caller holds the device row's lock."""
     rules = {rule.input_index: rule for rule in list_rules(device.serial)}
     changes = [item for item in updates if item != AlarmRuleUpdateSchema.model_validate(rules[item.input_index])]
+    input_channels = {channel.index: channel for channel in list_channels(device.serial) if channel.kind == "in"}
     for change in changes:
-        rule = rules[change.input_index]
-        channel = db.session.get_one(Channel, (device.serial, "in", rule.input_index))
+        rule, channel = rules[change.input_index], input_channels[change.input_index]
         # The other fields of a rule without a trigger have no effect.
         if rule.trigger != "none" or change.trigger != "none":
             text = f"{channel.label} alarm rule: {describe_rule(rule, channel)} → {describe_rule(change, channel)}"
