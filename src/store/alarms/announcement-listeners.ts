@@ -13,13 +13,18 @@ import { selectSessionToken } from '../session/selectors';
 import type { AppStartListening, AppThunk } from '../types';
 import { createAlarmMessage } from './alarm-message';
 import { announceMessage } from './announce-message';
-import { isMessageDelivered, messageAnnounced, messageOpened } from './announcements-slice';
+import {
+  isMessageDelivered,
+  messageAnnounced,
+  messageOpened,
+  type Announcement,
+} from './announcements-slice';
 import { selectHasAudibleAnnouncement, selectIsSoundOn } from './selectors';
 
 export const SOUND_TIMEOUT_MS = 30_000;
 
 /** Announces `message` unless another path has already delivered it. */
-function announceOnce(message: PushMessage): AppThunk<Promise<void>> {
+function announceOnce(message: Announcement): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     const sessionToken = selectSessionToken(getState());
     // A reminder has its alarm's event id, but must sound again.
@@ -50,7 +55,9 @@ function startDeliveryListeners(startListening: AppStartListening): void {
     actionCreator: alarmReceived,
     async effect({ payload: event }, { dispatch, getState }) {
       const device = selectDeviceDetails(getState(), event.deviceId);
-      await dispatch(announceOnce(createAlarmMessage(event, device?.name)));
+      // A short alarm arrives cleared. That of a `change` rule is created so, and has not ended.
+      const isCleared = event.clearedAt !== null && event.clearedAt !== event.at;
+      await dispatch(announceOnce({ ...createAlarmMessage(event, device?.name), isCleared }));
     },
   });
 

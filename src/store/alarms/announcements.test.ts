@@ -230,6 +230,17 @@ describe('sound', () => {
   });
 });
 
+it.each([
+  ['has ended', 30, true],
+  ['is a change', 0, false],
+])('marks an alarm that arrives cleared and %s', async (_name, durationMs, isCleared) => {
+  const clearedAt = new Date(Date.parse(alarm.at) + durationMs).toISOString();
+
+  await server.emit('alarm', { ...alarm, clearedAt });
+
+  expect(selectAnnouncements(store.getState())).toMatchObject([{ isCleared }]);
+});
+
 it('announces a push that arrives before the first device list', async () => {
   server.delayResponses('GET /devices');
   await stopTestApp();
