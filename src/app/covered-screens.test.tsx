@@ -57,6 +57,20 @@ describe('a screen that becomes visible again', () => {
     expect(screen.getByTestId('alarm-row')).toBeOnTheScreen();
   });
 
+  it('lists the alarms of a device that was left and joined again', async () => {
+    const { server } = await renderApp({ server: new FakeServer({ events: [createAlarm()] }) });
+    await openTab('Alarms');
+    await openTab('Settings');
+    for (const devices of [[], [createDevice()]]) {
+      server.devices = devices;
+      await server.emit('device.updated', { serial: SERIAL });
+    }
+
+    await openTab('Alarms');
+
+    expect(screen.getByTestId('alarm-row')).toBeOnTheScreen();
+  });
+
   it('keeps typed text', async () => {
     const context = await renderApp({ route: { name: 'AddDevice' } });
     await enterText('Device name', 'North pump');
@@ -106,13 +120,20 @@ describe('during a swipe back, the lower screen', () => {
     expect(queryLowerRow('Door – Open')).toBeOnTheScreen();
   });
 
-  it('shows no device as online if the connection was lost while it was covered', async () => {
+  it('is already grey at the start if the connection has been lost', async () => {
     const { server } = await coverScreen(await renderApp());
+
     await server.setReachable(false);
 
-    await startSwipeBack();
-
     expect(queryLowerRow(/^Pump station 2, Not live/)).toBeOnTheScreen();
+  });
+
+  it('is already grey at the start if the device has gone offline', async () => {
+    const { server } = await coverScreen(await renderApp());
+
+    await server.emit('presence', createDeviceState({ online: false }));
+
+    expect(queryLowerRow(/^Pump station 2, .*offline since/)).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { Event } from '@/api';
 import type { ApiError } from '@/api/errors';
 import { syncCompleted } from '@/store/actions';
-import { selectSerialsKey } from '@/store/devices/list-selectors';
+import { selectAdditionCount } from '@/store/devices/list-selectors';
 import { getFilterKey, type EventFilter } from '@/store/events/event-filter';
 import { selectEventList } from '@/store/events/selectors';
 import { fetchFirstPage, fetchNextPage, refetchEventList } from '@/store/events/thunks';
@@ -31,11 +31,11 @@ export function useEventList(filter: EventFilter): EventListResult {
   const filterKey = getFilterKey(filter);
   const list = useAppSelector((state) => selectEventList(state, filterKey));
   // A list over all devices gains the earlier events of a device that the user joins.
-  const serialsKey = useAppSelector((state) => filter.serial ?? selectSerialsKey(state));
+  const additionCount = useAppSelector((state) => (filter.serial ? 0 : selectAdditionCount(state)));
   const refresh = (): Promise<void> => dispatch(refetchEventList(filter));
   const loadFirstPage = useEffectEvent(() => void dispatch(fetchFirstPage(filter)));
 
-  useEffect(() => loadFirstPage(), [filterKey, serialsKey]);
+  useEffect(() => loadFirstPage(), [filterKey, additionCount]);
   useActionEffect(syncCompleted.match, () => void refresh());
 
   return {

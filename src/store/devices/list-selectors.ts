@@ -48,11 +48,9 @@ export function selectDeviceCount(state: RootState): number {
   return selectDetailsByName(state).length;
 }
 
-/** Changes when a device is added or removed. */
-export const selectSerialsKey = createSelector(
-  [(state: RootState) => state.devices.details],
-  (details) => Object.keys(details).join(),
-);
+export function selectAdditionCount(state: RootState): number {
+  return state.devices.additionCount;
+}
 
 export const selectOnlineDeviceCount = createSelector(
   [selectDetailsByName, selectPresence],

@@ -19,6 +19,8 @@ interface DevicesState {
   stateVersions: Record<string, number>;
   /** Monotonic time of the request that supplied `details`, or of the device's removal. */
   updatedAtMs: Record<string, number>;
+  /** Grows whenever a device is added, even if it was listed before. */
+  additionCount: number;
   isLoaded: boolean;
 }
 
@@ -28,6 +30,7 @@ const initialState: DevicesState = {
   presence: {},
   stateVersions: {},
   updatedAtMs: {},
+  additionCount: 0,
   isLoaded: false,
 };
 
@@ -54,6 +57,9 @@ function storeDevice(state: DevicesState, device: Device, requestedAtMs = 0): vo
   const { inputs, outputs, lastSeenAt, online, stateVersion, ...details } = device;
   const { serial } = device;
   if (requestedAtMs >= (state.updatedAtMs[serial] ?? 0)) {
+    if (!state.details[serial]) {
+      state.additionCount += 1;
+    }
     state.updatedAtMs[serial] = requestedAtMs;
     assignShared(state.details, serial, details);
     storeState(state, { serial, inputs, outputs, lastSeenAt, online, stateVersion });
