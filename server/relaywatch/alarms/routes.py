@@ -8,7 +8,7 @@ from relaywatch.alarms.schemas import (
     AlarmRuleUpdateListSchema,
 )
 from relaywatch.auth.sessions import get_current_user, get_request_time
-from relaywatch.database import db
+from relaywatch.database import db, get_database_time
 from relaywatch.events.schemas import EventListSchema, EventPageSchema, EventSchema
 from relaywatch.members.access import lock_owned_device, require_member
 from relaywatch.routing import create_authenticated_blueprint
@@ -28,7 +28,8 @@ def list_alarm_rules(serial: str) -> AlarmRuleListSchema:
 @blueprint.output(AlarmRuleListSchema)
 def update_alarm_rules(serial: str, json_data: AlarmRuleUpdateListSchema) -> AlarmRuleListSchema:
     device = lock_owned_device(get_current_user(), serial)
-    rules.update_rules(device, get_current_user(), json_data.root, get_request_time())
+    # The clock is read after the lock, so that a wait for it does not shorten the first debounce.
+    rules.update_rules(device, get_current_user(), json_data.root, get_database_time())
     db.session.commit()
     return AlarmRuleListSchema.model_validate(rules.list_rules(serial))
 
