@@ -1,6 +1,6 @@
 """Set-based writes that wait for the transaction's next statement or its commit, and then share one round trip.
 
-As with the ORM's autoflush, a later statement on `db.session` sees every write that was queued before it.
+As with the ORM's autoflush, `db.session.execute` sees every earlier write, but the session's raw connection does not.
 """
 
 from collections.abc import Sequence

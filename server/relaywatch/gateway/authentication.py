@@ -8,9 +8,9 @@ from datetime import datetime
 import gevent
 from flask import Flask
 from gevent.event import Event
-from pydantic_core import to_json
-from sqlalchemy import select, text
+from sqlalchemy import select
 
+from relaywatch.bulk_writes import BulkWrite, queue_write
 from relaywatch.database import db
 from relaywatch.devices.models import Device
 from relaywatch.gateway.clocks import DatabaseClock
@@ -31,13 +31,16 @@ LOCK_RETRY_DELAY_SEC = 0.05
 
 DETAIL_NAMES = {"firmware", "net_type", "supports_wireless_setup", "supports_wired_pair"}
 # The ORM would wait for the event loop once for each row, behind the TLS handshakes of all other devices.
-UPDATE_DEVICES = text("""
+UPDATE_DEVICES = BulkWrite(
+    "devices",
+    """
     UPDATE devices
     SET connection_id = new.connection_id, firmware = new.firmware, net_type = new.net_type,
         supports_wireless_setup = new.supports_wireless_setup, supports_wired_pair = new.supports_wired_pair
-    FROM json_populate_recordset(CAST(NULL AS devices), :rows) AS new
+    FROM json_populate_recordset(CAST(NULL AS devices), :devices) AS new
     WHERE devices.serial = new.serial
-""")
+    """,
+)
 
 
 @dataclass(slots=True)
@@ -143,7 +146,7 @@ def store_handshakes(handshakes: list[Handshake], now: datetime) -> None:
             if hello.net_config_id and accept_net_config(hello.serial, hello.net_config_id, now):
                 connection.net_config_id = hello.net_config_id
             handshake.is_stored = True
-    db.session.execute(UPDATE_DEVICES, {"rows": to_json(list(rows_by_serial.values())).decode()})
+    queue_write(UPDATE_DEVICES, list(rows_by_serial.values()))
 
 
 def publish_changes(device: Device, new_details: dict[str, object]) -> None:

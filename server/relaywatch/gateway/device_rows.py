@@ -68,10 +68,10 @@ def lock_device_rows(serials: Collection[str]) -> dict[str, DeviceRow]:
 
 
 def update_device_rows(rows: Iterable[DeviceRow]) -> None:
-    queue_write(UPDATE_DEVICES, [build_new_values(row) for row in rows])
+    queue_write(UPDATE_DEVICES, [build_update_row(row) for row in rows])
 
 
-def build_new_values(row: DeviceRow) -> dict[str, object]:
+def build_update_row(row: DeviceRow) -> dict[str, object]:
     """PostgreSQL parses every field that it is sent, so this omits those that `UPDATE_DEVICES` does not need."""
     values: dict[str, object] = {
         "serial": row.serial,

@@ -123,7 +123,7 @@ class IngestionBatch:
 
     def store_changes(self) -> None:
         # This is the last query of a usual batch, so all of the writes that follow share a round trip.
-        transitions_by_rule = evaluate_readings(self._readings)
+        transitions_by_rule = evaluate_readings(self._readings) if self._readings else {}
         update_device_rows(self._devices.values())
         log_gap_events(self._gap_events)
         log_channel_events(self._changes)

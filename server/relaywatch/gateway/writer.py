@@ -1,4 +1,4 @@
-"""The one greenlet that stores reports: each batch is whatever arrived while the previous one was being stored."""
+"""A greenlet that stores reports: each batch is whatever arrived while the previous one was being stored."""
 
 import logging
 from collections import deque
