@@ -19,8 +19,8 @@ logger = logging.getLogger(__name__)
 MAX_QUEUED_EVENTS = 20_000
 # Encoding one batch delays other greenlets by a few milliseconds.
 MAX_EVENTS_PER_QUERY = 100
-# Lets events share a query, and lets states and command results, which people wait for, go out first.
-EVENT_BATCH_DELAY_SEC = 0.05
+# Lets events share a query, and keeps that query out of the round trip of the command that they belong to.
+EVENT_BATCH_DELAY_SEC = 0.02
 
 EVENT_ROWS = select(Event.__table__).where(Event.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False)))))
 

@@ -27,10 +27,15 @@ class Transport:
         client_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         client_socket.settimeout(SOCKET_TIMEOUT_SEC)
         self.client_socket = client_socket
-        self.sendall = client_socket.sendall
         self.opened_at = self.next_read_at = time.monotonic()
         self.is_authenticated = False
         self.is_closed = False
+
+    def sendall(self, data: bytes) -> None:
+        """One `send` nearly always suffices, and gevent's `sendall` adds a system call for each phone of a room."""
+        sent_byte_count = self.client_socket.send(data)
+        if sent_byte_count < len(data):
+            self.client_socket.sendall(data[sent_byte_count:])
 
     def recv(self, max_bytes: int) -> bytes:
         time.sleep(max(0, self.next_read_at - time.monotonic()))
