@@ -11,7 +11,9 @@ from relaywatch.alarms.evaluation import request_debounce_reports
 from relaywatch.alarms.offline import mark_offline_devices
 from relaywatch.commands.results import expire_pending_commands
 from relaywatch.database import db
+from relaywatch.devices.models import OFFLINE_TIMEOUT
 from relaywatch.gateway.clocks import DatabaseClock
+from relaywatch.gateway.connections import ConnectionsBySerial
 from relaywatch.health.service import record_heartbeat
 from relaywatch.net_config.service import expire_net_configs
 
@@ -20,6 +22,10 @@ logger = logging.getLogger(__name__)
 TICKS_PER_SEC = 5
 # A shorter pause cannot silence a device for 60 s: it reports every 20 s, and keeps its connection for 15 s more.
 OUTAGE_THRESHOLD = timedelta(seconds=10)
+# This growth of the connection count between two checks means that more devices may be waiting for their handshake.
+MASS_RECONNECT_GROWTH = 50
+# A device whose attempt timed out after 10 s tries again within 15 s, so at least 30 s of the timeout must remain.
+MAX_SILENCE_DURING_MASS_RECONNECT = OFFLINE_TIMEOUT - timedelta(seconds=30)
 
 
 class HealthyPeriod:
@@ -27,6 +33,7 @@ class HealthyPeriod:
 
     def __init__(self, now: datetime) -> None:
         self._started_at = self._last_success_at = now
+        self._peak_connection_count = 0
 
     def get_start(self, now: datetime) -> datetime:
         return self._started_at if now - self._last_success_at < OUTAGE_THRESHOLD else now
@@ -34,8 +41,17 @@ class HealthyPeriod:
     def record_success(self, now: datetime) -> None:
         self._started_at, self._last_success_at = self.get_start(now), now
 
+    def record_connection_count(self, connection_count: int, now: datetime) -> None:
+        """Move the start while the devices return from an outage. Only new peaks count, so the delay is bounded."""
+        start = self.get_start(now)
+        if start == now:
+            self._peak_connection_count = 0
+        if connection_count >= self._peak_connection_count + MASS_RECONNECT_GROWTH and now - start < OFFLINE_TIMEOUT:
+            self._started_at = max(start, now - MAX_SILENCE_DURING_MASS_RECONNECT)
+        self._peak_connection_count = max(self._peak_connection_count, connection_count)
 
-def run_deadline_loop(app: Flask, clock: DatabaseClock) -> None:
+
+def run_deadline_loop(app: Flask, clock: DatabaseClock, connections: ConnectionsBySerial) -> None:
     healthy_period = HealthyPeriod(clock.get_time())
     for tick_index in itertools.cycle(range(TICKS_PER_SEC)):
         try:
@@ -43,6 +59,7 @@ def run_deadline_loop(app: Flask, clock: DatabaseClock) -> None:
                 now = clock.synchronize()
                 check_short_deadlines(now)
                 if tick_index == 0:
+                    healthy_period.record_connection_count(len(connections), now)
                     check_long_deadlines(now, healthy_period)
         except Exception:
             logger.exception("Checking deadlines failed; retrying")

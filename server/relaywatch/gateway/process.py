@@ -72,7 +72,7 @@ def serve_devices(
         *writer_greenlets,
         gevent.spawn(authenticator.run),
         gevent.spawn(run_listener, app, dispatcher),
-        gevent.spawn(run_deadline_loop, app, clock),
+        gevent.spawn(run_deadline_loop, app, clock, connections),
         gevent.spawn(run_idle_sweep, connections),
     ]
 
